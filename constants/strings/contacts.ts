@@ -1,0 +1,65 @@
+import { formatCount, formatList } from './common';
+
+export const contactStrings = {
+  relationships: {
+    ex: 'Ex',
+    parent: 'Parent',
+    friend: 'Friend',
+    coworker: 'Coworker',
+    other: 'Other',
+  },
+  add: 'Add a contact',
+  form: {
+    editTitle: 'Edit contact',
+    nickname: 'Nickname',
+    nicknameHint: 'An initial is enough. It shows on Home.',
+    nicknameRequired: 'Enter a nickname.',
+    relationship: 'Who are they to you?',
+    relationshipRequired: 'Choose a relationship.',
+    start: 'No contact since',
+    startName: 'The start date',
+    startBeforeReset: 'The start date can’t be before your latest reset.',
+    reason: 'Why are you stepping away?',
+    reasonName: 'Your reason',
+    reasonPlaceholder: 'Write it for the night you want to reply.',
+    submitNew: 'Start counting',
+    submitEdit: 'Save changes',
+  },
+  switcher: {
+    label: (nickname: string) => `No contact with ${nickname}`,
+    hint: 'Opens your contacts',
+    edit: 'Edit this contact',
+    manage: 'Manage contacts',
+  },
+  list: { title: 'Contacts', archived: 'Archived', readOnly: 'Read-only' },
+  actions: {
+    show: 'Show on Home',
+    edit: 'Edit',
+    archive: 'Archive',
+    archiveHint: 'Keeps everything, read-only',
+    archived: 'Contact archived',
+    unarchive: 'Unarchive',
+    unarchived: 'Contact unarchived',
+    delete: 'Delete contact',
+    deleted: 'Contact deleted',
+    deleteTitle: (nickname: string) => `Delete ${nickname}?`,
+    deleteMessage: (urgeCount: number, redFlagCount: number) =>
+      `This deletes ${formatList([
+        'the counter',
+        'milestones',
+        'your reason',
+        'guide progress',
+        formatCount(urgeCount, 'urge'),
+        formatCount(redFlagCount, 'red flag'),
+      ])}. Journal entries stay. You can’t undo this.`,
+  },
+  empty: {
+    title: 'No one to count from',
+    message: 'Add the person you’re stepping away from, and your counter starts.',
+  },
+  readOnly: {
+    title: 'Read-only',
+    archived: 'This contact is archived. Everything is kept. Unarchive them to add more.',
+    overLimit: 'The free plan keeps one contact active. Everything here is kept.',
+  },
+};

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import type { Services } from '../services';
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { deviceAuthenticator } from './deviceAuthenticator';
+import { createDeviceReminders } from './deviceReminders';
+import { deviceScreenProtection } from './deviceScreenProtection';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { unreachableBilling } from './unreachableBilling';
+
+export function createDeviceServices(): Services {
+  return {
+    storage: AsyncStorage,
+    billing: unreachableBilling,
+    reminders: createDeviceReminders(),
+    authenticator: deviceAuthenticator,
+    screenProtection: deviceScreenProtection,
+    DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
+  };
+}

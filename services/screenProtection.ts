@@ -1,0 +1,4 @@
+export interface ScreenProtection {
+  /** Keeps the app's content out of the system's app switcher from now on. */
+  enable: () => Promise<void>;
+}

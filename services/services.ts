@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+import type { Authenticator } from './authenticator';
+import type { Billing } from './billing';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { Reminders } from './reminders';
+import type { ScreenProtection } from './screenProtection';
+
+/** Every capability that needs a phone or a store. The entry point chooses the implementations. */
+export interface Services {
+  storage: KeyValueStorage;
+  billing: Billing;
+  reminders: Reminders;
+  authenticator: Authenticator;
+  screenProtection: ScreenProtection;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

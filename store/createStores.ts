@@ -1,0 +1,51 @@
+import { redFlagSchema, type RedFlag } from '@/lib/schemas/redFlag';
+import { urgeSchema, type Urge } from '@/lib/schemas/urge';
+import type { Services } from '@/services/services';
+import { createDatabase } from '@/storage/database';
+
+import { createClockStore, type ClockStore } from './clockStore';
+import type { CollectionStore } from './collectionStore';
+import { createContactLogStore } from './contactLogStore';
+import { createContactStore } from './contactStore';
+import { createFocusWindowStore, type FocusWindowStore } from './focusWindowStore';
+import { createJournalStore, type JournalStore } from './journalStore';
+import { createScriptStore, type ScriptStore } from './scriptStore';
+import { createSettingsStore } from './settingsStore';
+import type { StoreContext } from './storeContext';
+import { createToastStore } from './toastStore';
+
+export interface Stores extends StoreContext {
+  clock: ClockStore;
+  urges: CollectionStore<Urge>;
+  redFlags: CollectionStore<RedFlag>;
+  scripts: ScriptStore;
+  journal: JournalStore;
+  focusWindows: FocusWindowStore;
+}
+
+export function createStores(services: Services): Stores {
+  const database = createDatabase(services.storage);
+  const settings = createSettingsStore(database);
+  const contacts = createContactStore(database, settings);
+  const context: StoreContext = {
+    services,
+    database,
+    settings,
+    contacts,
+    toasts: createToastStore(),
+  };
+
+  const clock = createClockStore();
+  // A start saved between two ticks would otherwise be compared with an earlier instant.
+  contacts.subscribe(clock.refresh);
+
+  return {
+    ...context,
+    clock,
+    urges: createContactLogStore(context, 'urges', urgeSchema),
+    redFlags: createContactLogStore(context, 'redFlags', redFlagSchema),
+    scripts: createScriptStore(context),
+    journal: createJournalStore(context),
+    focusWindows: createFocusWindowStore(context),
+  };
+}
