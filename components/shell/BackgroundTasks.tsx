@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+
+import { useClockTicker } from '@/hooks/useClockTicker';
+import { useMilestoneBackfill } from '@/hooks/useMilestoneBackfill';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useStores } from '@/hooks/useStores';
+import { loadCollections } from '@/store/loadStores';
+
+/** Runs the work that continues for as long as the app is open. */
+export function BackgroundTasks(): null {
+  const stores = useStores();
+  const runAction = useRunAction();
+  useClockTicker();
+  useMilestoneBackfill();
+
+  useEffect(() => {
+    // The timer lets the first screen draw before the pages are parsed.
+    const timer = setTimeout(() => runAction(() => loadCollections(stores)));
+    return () => clearTimeout(timer);
+  }, [runAction, stores]);
+
+  return null;
+}

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SafetyButton } from '@/components/safety/SafetyButton';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { commonStrings } from '@/constants/strings/common';
+
+interface TabScreenProps extends Omit<ScreenProps, 'header' | 'hasTabBar'> {
+  tab: keyof typeof commonStrings.tabs;
+}
+
+/** A `Screen` above the tab bar, with Safety and Settings in its header. */
+export function TabScreen({ tab, ...screenProps }: TabScreenProps): ReactElement {
+  return (
+    <Screen
+      {...screenProps}
+      hasTabBar
+      header={
+        <Header title={commonStrings.tabs[tab]} leftAction="none">
+          <SafetyButton />
+          <IconButton
+            icon="settings-outline"
+            label={commonStrings.settings}
+            onPress={() => router.push('/settings')}
+          />
+        </Header>
+      }
+    />
+  );
+}
