@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createAuthenticatorFake } from '@/dev/authenticator.fake';
+import { createBillingFake } from '@/dev/billing.fake';
+import { createRemindersFake } from '@/dev/reminders.fake';
+import type { Services } from '@/services/services';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+export function createBrowserServices(): Services {
+  return {
+    storage: AsyncStorage,
+    billing: createBillingFake(),
+    reminders: createRemindersFake(),
+    authenticator: createAuthenticatorFake(),
+    // A browser has no app switcher to protect.
+    screenProtection: { enable: () => Promise.resolve() },
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}
