@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LockGate } from '@/components/lock/LockGate';
 import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { NavigationTheme } from '@/components/shell/NavigationTheme';
 import { RootStack } from '@/components/shell/RootStack';
@@ -13,9 +14,11 @@ export default function RootLayout(): ReactElement {
     <NavigationTheme>
       <StartupGate>
         <BackgroundTasks />
-        <PortalHost>
-          <RootStack />
-        </PortalHost>
+        <LockGate>
+          <PortalHost>
+            <RootStack />
+          </PortalHost>
+        </LockGate>
       </StartupGate>
     </NavigationTheme>
   );

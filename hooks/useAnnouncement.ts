@@ -1,9 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has screen readers speak `message` whenever it changes. */
+import { useIsContentVisible } from './useLock';
+
+/** Has screen readers speak `message` whenever it changes, unless the app is locked or covered. */
 export function useAnnouncement(message: string | undefined): void {
+  const isContentVisible = useIsContentVisible();
+  const announce = useEffectEvent((text: string) => {
+    if (isContentVisible) AccessibilityInfo.announceForAccessibility(text);
+  });
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announce(message);
   }, [message]);
 }

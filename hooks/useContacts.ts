@@ -1,6 +1,11 @@
 import { useStore } from 'zustand';
 
-import { canAddContact, getSelectedContact, isContactWritable } from '@/lib/contactAccess';
+import {
+  canAddContact,
+  getSelectedContact,
+  isContactChoicePending,
+  isContactWritable,
+} from '@/lib/contactAccess';
 import type { ContactRecord } from '@/lib/schemas/contact';
 
 import { useStores } from './useStores';
@@ -24,6 +29,11 @@ export function useIsContactWritable(contactId: string): boolean {
 export function useCanAddContact(): boolean {
   const contacts = useContacts();
   return useStore(useStores().settings, (settings) => canAddContact(contacts, settings));
+}
+
+export function useIsContactChoicePending(): boolean {
+  const contacts = useContacts();
+  return useStore(useStores().settings, (settings) => isContactChoicePending(contacts, settings));
 }
 
 /** Whether the user is past Welcome. A stored contact counts even if the settings were lost. */

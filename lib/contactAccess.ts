@@ -3,7 +3,7 @@ import type { Contact } from './schemas/contact';
 import type { Settings } from './schemas/settings';
 
 /** Returns the contacts that accept changes: every unarchived one, or one on the free tier. */
-export function getWritableContacts<T extends Contact>(contacts: T[], settings: Settings): T[] {
+function getWritableContacts<T extends Contact>(contacts: T[], settings: Settings): T[] {
   const unarchivedContacts = contacts.filter((contact) => !contact.archived);
   if (unarchivedContacts.length <= 1 || isFeatureAvailable('multipleContacts', settings)) {
     return unarchivedContacts;
@@ -17,6 +17,14 @@ export function isContactWritable(
   settings: Settings,
 ): boolean {
   return getWritableContacts(contacts, settings).some((contact) => contact.id === contactId);
+}
+
+/** Whether the free tier holds several contacts and the user has yet to pick the active one. */
+export function isContactChoicePending(contacts: Contact[], settings: Settings): boolean {
+  return (
+    contacts.some((contact) => !contact.archived) &&
+    getWritableContacts(contacts, settings).length === 0
+  );
 }
 
 /** Whether one more unarchived contact fits the tier. */

@@ -26,6 +26,8 @@ export interface Formatter {
   formatDayHeading: (timestamp: Timestamp, now: number) => string;
   /** "10 PM" or "10:30 PM" */
   formatTimeOfDay: (hour: number, minute?: number) => string;
+  /** "$14.99" */
+  formatPrice: (amount: number, currencyCode: string) => string;
   /** "Mon" or "Monday" */
   formatWeekday: (isoWeekday: number, width: 'short' | 'long') => string;
 }
@@ -81,6 +83,8 @@ export function createFormatter(locale: LocaleSettings): Formatter {
       const options = showsMinute ? { ...hourOptions, minute: '2-digit' as const } : hourOptions;
       return formatWallClock(Date.UTC(2024, 0, 1, hour, minute), options);
     },
+    formatPrice: (amount, currency) =>
+      new Intl.NumberFormat(locale.languageTag, { style: 'currency', currency }).format(amount),
     // 2024-01-01 is a Monday, so the day of the month equals the ISO weekday.
     formatWeekday: (isoWeekday, width) =>
       formatWallClock(Date.UTC(2024, 0, isoWeekday), { weekday: width }),

@@ -9,13 +9,17 @@ import { createContactLogStore } from './contactLogStore';
 import { createContactStore } from './contactStore';
 import { createFocusWindowStore, type FocusWindowStore } from './focusWindowStore';
 import { createJournalStore, type JournalStore } from './journalStore';
+import { createLockStore, type LockStore } from './lockStore';
 import { createScriptStore, type ScriptStore } from './scriptStore';
 import { createSettingsStore } from './settingsStore';
 import type { StoreContext } from './storeContext';
+import { createSubscription, type Subscription } from './subscription';
 import { createToastStore } from './toastStore';
 
 export interface Stores extends StoreContext {
   clock: ClockStore;
+  lock: LockStore;
+  subscription: Subscription;
   urges: CollectionStore<Urge>;
   redFlags: CollectionStore<RedFlag>;
   scripts: ScriptStore;
@@ -39,9 +43,13 @@ export function createStores(services: Services): Stores {
   // A start saved between two ticks would otherwise be compared with an earlier instant.
   contacts.subscribe(clock.refresh);
 
+  const lock = createLockStore(context);
+
   return {
     ...context,
     clock,
+    lock,
+    subscription: createSubscription(context, lock),
     urges: createContactLogStore(context, 'urges', urgeSchema),
     redFlags: createContactLogStore(context, 'redFlags', redFlagSchema),
     scripts: createScriptStore(context),

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { contactStrings } from '@/constants/strings/contacts';
@@ -13,7 +11,7 @@ import { useRunAction } from '@/hooks/useRunAction';
 import { useStores } from '@/hooks/useStores';
 import type { Contact } from '@/lib/schemas/contact';
 
-import { useContactSummary } from './useContactSummary';
+import { ContactRadioGroup } from './ContactRadioGroup';
 
 interface ContactSwitcherSheetProps {
   selectedContact: Contact;
@@ -37,22 +35,14 @@ export function ContactSwitcherSheet({
     action();
   };
 
+  function selectContact(selectedContactId: string): void {
+    onClose();
+    void runAction(() => settings.update({ selectedContactId }));
+  }
+
   return (
     <Sheet title={contactStrings.list.title} onClose={onClose}>
-      <View role="radiogroup" aria-label={contactStrings.list.title}>
-        <RowGroup>
-          {contacts.map((contact) => (
-            <ContactOption
-              key={contact.id}
-              contact={contact}
-              isSelected={contact.id === selectedContact.id}
-              onPress={closeAndRun(() =>
-                runAction(() => settings.update({ selectedContactId: contact.id })),
-              )}
-            />
-          ))}
-        </RowGroup>
-      </View>
+      <ContactRadioGroup contacts={contacts} value={selectedContact.id} onChange={selectContact} />
       <RowGroup>
         {isWritable && (
           <ListRow
@@ -75,15 +65,4 @@ export function ContactSwitcherSheet({
       </RowGroup>
     </Sheet>
   );
-}
-
-function ContactOption({
-  contact,
-  ...rowProps
-}: {
-  contact: Contact;
-  isSelected: boolean;
-  onPress: () => void;
-}): ReactElement {
-  return <RadioRow {...rowProps} title={contact.nickname} subtitle={useContactSummary(contact)} />;
 }

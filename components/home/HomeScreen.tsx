@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ActiveContactPrompt } from '@/components/contacts/ActiveContactSheet';
 import { NoContactState } from '@/components/contacts/NoContactState';
 import { ReadOnlyNotice } from '@/components/contacts/ReadOnlyNotice';
 import { MilestoneCelebration } from '@/components/milestones/MilestoneCelebration';
+import { SubscriptionNotices } from '@/components/premium/SubscriptionNotices';
 import { StorageNotice } from '@/components/shell/StorageNotice';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Button } from '@/components/ui/Button';
@@ -24,6 +26,8 @@ export function HomeScreen(): ReactElement {
   return (
     <TabScreen tab="index">
       <StorageNotice />
+      <SubscriptionNotices />
+      <ActiveContactPrompt />
       {contact ? <ContactHome contact={contact} /> : <NoContactState />}
     </TabScreen>
   );

@@ -3,8 +3,10 @@ import { useState, type ReactElement } from 'react';
 
 import { Footnote } from '@/components/ui/Footnote';
 import { Header } from '@/components/ui/Header';
+import { HeaderPill } from '@/components/ui/HeaderPill';
 import { Screen } from '@/components/ui/Screen';
 import { commonStrings } from '@/constants/strings/common';
+import { lockStrings } from '@/constants/strings/lock';
 import { safetyStrings } from '@/constants/strings/safety';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useSetting } from '@/hooks/useSetting';
@@ -17,7 +19,7 @@ import { HelplineSection } from './HelplineSection';
 
 /** Shows nothing personal, so it can also open from the Lock Screen, which passes `onClose`. */
 export function SafetyScreen({ onClose }: { onClose?: () => void }): ReactElement {
-  const { settings } = useStores();
+  const { settings, lock } = useStores();
   const runAction = useRunAction();
   const [{ regionCode }] = useLocales();
   // Local state shows the chosen country's numbers even when the choice cannot be saved.
@@ -30,7 +32,17 @@ export function SafetyScreen({ onClose }: { onClose?: () => void }): ReactElemen
   }
 
   return (
-    <Screen header={<Header title={commonStrings.safety} onLeftAction={onClose} />}>
+    <Screen
+      header={
+        <Header title={commonStrings.safety} onLeftAction={onClose}>
+          <HeaderPill
+            icon="exit-outline"
+            label={lockStrings.quickExit}
+            onPress={lock.startQuickExit}
+          />
+        </Header>
+      }
+    >
       <EmergencyCard helplines={country?.emergency ?? []} />
       <Footnote text={safetyStrings.callHistory} />
       <CountryChooser country={country} onSelect={selectCountry} />

@@ -28,8 +28,15 @@ const STARS = [
   [228, 72],
 ] as const;
 
-/** Fills its parent with a sunrise over water. `progress` runs from 0 (dawn) to 1 (morning). */
-export const Scene = memo(function Scene({ progress }: { progress: number }): ReactElement {
+interface SceneProps {
+  /** From 0 (dawn) to 1 (morning). */
+  progress: number;
+  /** Raises the horizon by adding open water below the artwork. */
+  isFullScreen?: boolean;
+}
+
+/** Fills its parent with a sunrise over water. */
+export const Scene = memo(function Scene({ progress, isFullScreen }: SceneProps): ReactElement {
   const { isDark } = useTheme();
   const id = useId();
   const palette = SCENE_COLORS[isDark ? 'dark' : 'light'];
@@ -82,7 +89,9 @@ export const Scene = memo(function Scene({ progress }: { progress: number }): Re
             strokeLinecap="round"
             opacity={0.75}
           />
-          <Path d="M292 228C302 190 326 164 358 154V228Z" fill={getColor('nearHill')} />
+          {!isFullScreen && (
+            <Path d="M292 228C302 190 326 164 358 154V228Z" fill={getColor('nearHill')} />
+          )}
           <Path d="M166 146V186H187C185 170 178 156 166 146Z" fill="#FFFFFF" />
           <Path d="M163 155V186H147Z" fill="#FFFFFF" opacity={0.82} />
           <Path d="M143 189H190L183 197H150Z" fill={getColor('hull')} />
@@ -95,11 +104,15 @@ export const Scene = memo(function Scene({ progress }: { progress: number }): Re
           />
         </Svg>
       </View>
+      {isFullScreen && (
+        <View style={[styles.openWater, { backgroundColor: getColor('waterBottom') }]} />
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   scene: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
+  openWater: { height: '28%', marginTop: -1 },
   canvas: { height: HEIGHT },
 });

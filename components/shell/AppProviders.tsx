@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PrivacyLayer } from '@/components/lock/PrivacyLayer';
 import { FormatterContext, useDeviceFormatter } from '@/hooks/useFormatter';
 import { StoresContext } from '@/hooks/useStores';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '@/hooks/useTheme';
@@ -21,7 +22,9 @@ export function AppProviders({
   return (
     <StoresContext value={stores}>
       <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
-        <FormatterContext value={formatter}>{children}</FormatterContext>
+        <FormatterContext value={formatter}>
+          <PrivacyLayer>{children}</PrivacyLayer>
+        </FormatterContext>
       </ThemeContext>
     </StoresContext>
   );

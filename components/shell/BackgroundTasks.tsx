@@ -4,6 +4,7 @@ import { useClockTicker } from '@/hooks/useClockTicker';
 import { useMilestoneBackfill } from '@/hooks/useMilestoneBackfill';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStores } from '@/hooks/useStores';
+import { useSubscriptionSync } from '@/hooks/useSubscriptionSync';
 import { loadCollections } from '@/store/loadStores';
 
 /** Runs the work that continues for as long as the app is open. */
@@ -12,6 +13,7 @@ export function BackgroundTasks(): null {
   const runAction = useRunAction();
   useClockTicker();
   useMilestoneBackfill();
+  useSubscriptionSync();
 
   useEffect(() => {
     // The timer lets the first screen draw before the pages are parsed.

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { SafetyScreen } from '@/components/safety/SafetyScreen';
+import { StandaloneSafety } from '@/components/safety/StandaloneSafety';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PortalHost } from '@/components/ui/Portal';
 import { Screen } from '@/components/ui/Screen';
 import { commonStrings } from '@/constants/strings/common';
 
@@ -16,13 +15,7 @@ interface FailureScreenProps {
 /** Replaces the navigator after a crash or a failed load, and keeps Safety reachable. */
 export function FailureScreen({ title, message, onRetry }: FailureScreenProps): ReactElement {
   const [isSafetyOpen, setIsSafetyOpen] = useState(false);
-  if (isSafetyOpen) {
-    return (
-      <PortalHost>
-        <SafetyScreen onClose={() => setIsSafetyOpen(false)} />
-      </PortalHost>
-    );
-  }
+  if (isSafetyOpen) return <StandaloneSafety onClose={() => setIsSafetyOpen(false)} />;
   return (
     <Screen
       footer={

@@ -44,7 +44,13 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : props.onPress}
-      style={[styles.button, isTall && styles.tall, { backgroundColor }, props.style]}
+      style={[
+        styles.button,
+        isTall && styles.tall,
+        isDisabled && styles.disabled,
+        { backgroundColor },
+        props.style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
@@ -72,6 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
+  disabled: { opacity: 0.5 },
   tall: { minHeight: 54 },
   label: { flexShrink: 1 },
 });

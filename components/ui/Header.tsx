@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { commonStrings } from '@/constants/strings/common';
 import { CHROME_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
+import { useStores } from '@/hooks/useStores';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -18,33 +19,37 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+/** The floating title bar. A long press on it starts the quick exit. */
 export function Header({
   title,
   leftAction = 'back',
   onLeftAction = navigateBack,
   children,
 }: HeaderProps): ReactElement {
+  const { lock } = useStores();
   const hasLeftAction = leftAction !== 'none';
   return (
-    <Card isFlush style={styles.header}>
-      {hasLeftAction && (
-        <IconButton
-          icon={leftAction === 'back' ? 'chevron-back' : 'close'}
-          label={commonStrings[leftAction]}
-          onPress={onLeftAction}
-        />
-      )}
-      <AppText
-        role="heading"
-        aria-level={1}
-        variant={hasLeftAction ? 'heading' : 'title'}
-        maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
-        style={[styles.title, !hasLeftAction && styles.leadingTitle]}
-      >
-        {title}
-      </AppText>
-      {children}
-    </Card>
+    <Pressable accessible={false} tabIndex={-1} onLongPress={lock.startQuickExit}>
+      <Card isFlush style={styles.header}>
+        {hasLeftAction && (
+          <IconButton
+            icon={leftAction === 'back' ? 'chevron-back' : 'close'}
+            label={commonStrings[leftAction]}
+            onPress={onLeftAction}
+          />
+        )}
+        <AppText
+          role="heading"
+          aria-level={1}
+          variant={hasLeftAction ? 'heading' : 'title'}
+          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          style={[styles.title, !hasLeftAction && styles.leadingTitle]}
+        >
+          {title}
+        </AppText>
+        {children}
+      </Card>
+    </Pressable>
   );
 }
 

@@ -68,6 +68,7 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactEl
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
 
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={64}

@@ -52,7 +52,11 @@ export function SwitchRow({
       {...{ title, subtitle, icon, tone, isDisabled }}
       role="switch"
       aria-checked={value}
-      trailing={<SwitchIndicator isOn={value} />}
+      trailing={
+        <View style={isDisabled && styles.disabled}>
+          <SwitchIndicator isOn={value} />
+        </View>
+      }
       onPress={() => {
         playHaptic('selection');
         onChange(!value);
@@ -62,6 +66,7 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: 0.35 },
   track: { width: 50, height: 30, padding: 3, borderRadius: RADIUS.pill },
   thumb: { width: 24, height: 24, borderRadius: RADIUS.pill },
 });

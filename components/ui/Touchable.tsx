@@ -11,24 +11,21 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The one press primitive: a button by default, which dims while it is pressed or disabled. */
+/** The one press primitive: a button by default, which dims while it is pressed. */
 export function Touchable({
   role = 'button',
   style,
-  disabled,
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
     <Pressable
       {...pressableProps}
       role={role}
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.5 },
 });

@@ -20,7 +20,7 @@ export function WelcomeScreen(): ReactElement {
     <Screen
       footer={
         <>
-          <Button label={welcomeStrings.start} onPress={() => router.push('/contacts/new')} />
+          <Button label={welcomeStrings.start} onPress={() => router.push('/first-contact')} />
           <Button
             label={commonStrings.safety}
             variant="text"

@@ -4,6 +4,7 @@ export const errorStrings = {
       'That wasn’t saved. Your phone may be low on storage. Free some space and try again.',
     writesPaused: 'That wasn’t saved, because saving is paused. The notice on Home explains why.',
     contactReadOnly: 'This contact is read-only, so nothing was changed.',
+    storeUnreachable: 'Store unreachable, try again.',
     recordMissing: 'That entry is no longer here.',
     premiumRequired: 'That is part of Premium, so nothing was changed.',
   },

@@ -25,7 +25,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'contact-errors',
-    url: '/contacts/new?scenario=fresh',
+    url: '/first-contact?scenario=fresh',
     prepare: (page) => press(page, 'Start counting'),
     expectedText: 'Enter a nickname.',
   },

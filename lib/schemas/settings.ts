@@ -9,6 +9,9 @@ export const settingsSchema = v.object({
   lockEnabled: v.optional(v.boolean(), false),
   entitlementPremium: v.optional(v.boolean(), false),
   entitlementCheckedAt: v.optional(timestampSchema),
+  lapseNoticePending: v.optional(v.boolean(), false),
+  /** Set when a lapse switched the lock off, until the user answers the offer to turn it on. */
+  lockDisabledByLapse: v.optional(v.boolean(), false),
   theme: v.optional(v.picklist(THEME_PREFERENCES), 'system'),
   hapticsEnabled: v.optional(v.boolean(), true),
   breathingHapticsEnabled: v.optional(v.boolean(), false),
