@@ -20,3 +20,13 @@ jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
   useCalendars: jest.fn(() => [{ uses24hourClock: false, firstWeekday: 1 }]),
 }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => undefined),
+  createAudioPlayer: jest.fn(() => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
+}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
