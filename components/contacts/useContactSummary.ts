@@ -1,6 +1,6 @@
 import { formatCount } from '@/constants/strings/common';
 import { contactStrings } from '@/constants/strings/contacts';
-import { useIsContactWritable } from '@/hooks/useContacts';
+import { useIsContactChoicePending, useIsContactWritable } from '@/hooks/useContacts';
 import { useCurrentTimeSelector } from '@/hooks/useCurrentTime';
 import { getElapsedTime } from '@/lib/periods';
 import type { Contact } from '@/lib/schemas/contact';
@@ -9,10 +9,11 @@ import type { Contact } from '@/lib/schemas/contact';
 export function useContactSummary(contact: Contact): string {
   const dayCount = useCurrentTimeSelector((now) => getElapsedTime(contact.startAt, now).days);
   const isWritable = useIsContactWritable(contact.id);
+  const isChoicePending = useIsContactChoicePending();
   return [
     contactStrings.relationships[contact.relationship],
     formatCount(dayCount, 'day'),
-    !isWritable && contactStrings.list.readOnly,
+    !isWritable && !isChoicePending && contactStrings.list.readOnly,
   ]
     .filter(Boolean)
     .join(' · ');

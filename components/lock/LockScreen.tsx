@@ -50,7 +50,7 @@ export function LockScreen(): ReactElement {
       }
     >
       <Card isFlush style={styles.scene}>
-        <Scene progress={0.4} />
+        <Scene />
       </Card>
       <View style={styles.text}>
         <AppText role="heading" aria-level={1} variant="title" isCentered>

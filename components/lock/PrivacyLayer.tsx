@@ -2,13 +2,13 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Scene } from '@/components/scene/Scene';
 import { lockStrings } from '@/constants/strings/lock';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useIsCovered } from '@/hooks/useLock';
 import { useStores } from '@/hooks/useStores';
 
 import { Concealable } from './Concealable';
-import { PlainScene } from './PlainScene';
 import { useInputBarrier } from './useInputBarrier';
 
 /** Covers the whole app in the app switcher and after a quick exit. */
@@ -25,7 +25,9 @@ export function PrivacyLayer({ children }: { children: ReactNode }): ReactElemen
   }, [services]);
 
   return (
-    <Concealable overlay={isCovered && (isQuickExitActive ? <QuickExitScene /> : <PlainScene />)}>
+    <Concealable
+      overlay={isCovered && (isQuickExitActive ? <QuickExitScene /> : <Scene isFullScreen />)}
+    >
       {children}
     </Concealable>
   );
@@ -44,7 +46,7 @@ function QuickExitScene(): ReactElement {
       onLongPress={lock.endQuickExit}
       style={{ flex: 1 }}
     >
-      <PlainScene />
+      <Scene isFullScreen />
     </Pressable>
   );
 }

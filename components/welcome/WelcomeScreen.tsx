@@ -31,7 +31,7 @@ export function WelcomeScreen(): ReactElement {
     >
       <StorageNotice />
       <Card isFlush style={styles.scene}>
-        <Scene progress={0.5} />
+        <Scene />
       </Card>
       <View style={styles.introduction}>
         <AppText role="heading" aria-level={1} variant="display" maxFontSizeMultiplier={1.5}>

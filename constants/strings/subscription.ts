@@ -9,6 +9,7 @@ export const subscriptionStrings = {
     lock: 'App lock',
     export: 'Data export',
   },
+  plansUnavailable: 'The plans couldn’t be loaded. Nothing was charged.',
   plansLabel: 'Plans',
   planNames: { weekly: 'Weekly', ninetyDay: '90 days', yearly: 'Yearly' },
   renewalPeriods: { weekly: 'week', ninetyDay: '90 days', yearly: 'year' },
