@@ -1,6 +1,7 @@
 import type { Authenticator } from '@/services/authenticator';
 
-export const AUTH_MODES = ['success', 'cancelled', 'unavailable'] as const;
+/** `successOnce` passes the first prompt and cancels the rest, which shows a later Lock Screen. */
+export const AUTH_MODES = ['success', 'successOnce', 'cancelled', 'unavailable'] as const;
 
 export interface AuthenticatorFake extends Authenticator {
   mode: (typeof AUTH_MODES)[number];
@@ -16,7 +17,7 @@ export function createAuthenticatorFake(
     isAvailable: async () => fake.mode !== 'unavailable',
     async authenticate() {
       fake.promptCount += 1;
-      return fake.mode === 'success';
+      return fake.mode === 'success' || (fake.mode === 'successOnce' && fake.promptCount === 1);
     },
   };
   return fake;
