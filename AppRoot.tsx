@@ -1,12 +1,9 @@
 import { ExpoRoot } from 'expo-router';
-import * as SplashScreen from 'expo-splash-screen';
 import { useState, type ReactElement } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import type { Services } from '@/services/services';
 import { createStores } from '@/store/createStores';
-
-void SplashScreen.preventAutoHideAsync();
 
 const routeContext = require.context('./app');
 

@@ -36,17 +36,19 @@ export function ProgressRing({
   const circumference = 2 * Math.PI * circle.r;
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
-      <Svg width={size} height={size} style={styles.arc}>
-        <Circle {...circle} stroke={colors.accentContainer} />
-        {progress > 0 && (
-          <Circle
-            {...circle}
-            stroke={colors[tone]}
-            strokeLinecap="round"
-            strokeDasharray={[circumference * progress, circumference]}
-          />
-        )}
-      </Svg>
+      <View style={styles.arc}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} stroke={colors.accentContainer} />
+          {progress > 0 && (
+            <Circle
+              {...circle}
+              stroke={colors[tone]}
+              strokeLinecap="round"
+              strokeDasharray={[circumference * progress, circumference]}
+            />
+          )}
+        </Svg>
+      </View>
       <AppText variant={label.length > 3 ? 'captionBold' : 'bodyBold'} allowFontScaling={false}>
         {label}
       </AppText>
