@@ -19,8 +19,8 @@ import type { BreathingPhase, BreathingPosition } from '@/lib/breathing';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const DISC_RADIUS = 80;
-const MIN_RINGS_WIDTH = 44;
+const DISC_RADIUS = 86;
+const MIN_RINGS_WIDTH = 42;
 const MAX_WINDOW_HEIGHT_SHARE = 0.41;
 const MIN_EXPANSION = 0.2;
 
