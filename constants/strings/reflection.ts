@@ -1,0 +1,16 @@
+export const reflectionStrings = {
+  title: 'Micro-reflection',
+  anotherQuestion: 'Another question',
+  answer: 'Your answer',
+  answerPlaceholder: 'One line is enough.',
+  answerEmpty: 'Write a few words first.',
+  submit: 'Save answer',
+  saved: 'Answer saved',
+  deleted: 'Answer deleted',
+  deleteLabel: (dateTime: string) => `Delete answer from ${dateTime}`,
+  pastAnswers: 'Past answers',
+  seeAll: (answerCount: number) => `See all ${answerCount} answers`,
+  empty: { title: 'No answers yet', message: 'Each answer you save is kept here to reread.' },
+  answerQuestion: 'Answer a question',
+  lapsed: 'Your answers are still yours to read or delete. New ones are part of Premium.',
+};
