@@ -1,0 +1,1 @@
+export { ScriptListScreen as default } from '@/components/scripts/ScriptListScreen';

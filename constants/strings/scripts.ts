@@ -1,0 +1,46 @@
+import { formatCount } from './common';
+
+export const scriptStrings = {
+  title: 'Scripts',
+  category: 'Category',
+  categories: { decline: 'Decline', assert: 'Assert', pause: 'Pause', end: 'End' },
+  audiences: {
+    anyone: 'For anyone',
+    ex: 'For an ex',
+    parent: 'For a parent',
+    friend: 'For a friend',
+    coworker: 'For a coworker',
+    coParent: 'For a co-parent',
+    intermediary: 'For a go-between',
+  },
+  ownHeading: 'Your scripts',
+  builtInHeading: 'Ready to use',
+  lockedHeading: 'With Premium',
+  add: 'Write your own',
+  hiddenCount: (count: number) => `${formatCount(count, 'script')} you wrote, hidden and kept`,
+  usage: 'When to use it',
+  noReplyOwed: {
+    title: 'Silence is an answer too',
+    subtitle: 'You don’t owe them a reply. If any message could put you in danger, don’t send one.',
+  },
+  copy: 'Copy',
+  copied: 'Copied. Nothing was sent.',
+  copyFailed: 'That wasn’t copied. Try again, or type it out.',
+  clipboardNote:
+    'Leeward never sends anything. Copied text stays on your clipboard until you copy something else.',
+  customize: 'Make it your own',
+  edit: 'Edit script',
+  delete: 'Delete script',
+  deleted: 'Script deleted',
+  saved: 'Script saved',
+  form: {
+    newTitle: 'New script',
+    title: 'Title',
+    titlePlaceholder: 'When they call at work',
+    titleRequired: 'Enter a title.',
+    body: 'Script',
+    bodyHint: 'Short works best. Say what you will do, and leave out the reasons.',
+    bodyRequired: 'Write what you want to say.',
+    submit: 'Save script',
+  },
+};
