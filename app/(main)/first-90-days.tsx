@@ -1,0 +1,1 @@
+export { WeeklyNotesScreen as default } from '@/components/weeklyNotes/WeeklyNotesScreen';
