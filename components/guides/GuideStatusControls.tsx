@@ -1,5 +1,4 @@
-import { useNavigation } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -24,15 +23,17 @@ export function GuideStatusControls({
   contact,
   platformId,
 }: GuideStatusControlsProps): ReactElement {
-  const navigation = useNavigation();
+  const isClosing = useRef(false);
   const status = getGuideStatus(contact, platformId);
   const setStatus = useSetGuideStatus(contact, platformId);
   const isWritable = useIsContactWritable(contact.id);
 
   async function markAndClose(nextStatus: GuideStatus): Promise<void> {
-    const isSaved = await setStatus(nextStatus);
-    // After a double tap, the first save has already closed the guide.
-    if (isSaved && navigation.isFocused()) navigateBack();
+    // A double tap would otherwise go back twice.
+    if (isClosing.current) return;
+    isClosing.current = true;
+    if (await setStatus(nextStatus)) navigateBack();
+    else isClosing.current = false;
   }
 
   if (isWritable && status === 'notStarted') {

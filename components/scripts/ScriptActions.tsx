@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { scriptStrings } from '@/constants/strings/scripts';
-import { navigateBack } from '@/hooks/navigation';
 import { openPremiumRoute, useIsFeatureAvailable } from '@/hooks/usePremium';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStores } from '@/hooks/useStores';
 import type { Script } from '@/lib/schemas/script';
 import { isBuiltInScript } from '@/lib/scripts';
+
+import { returnToScriptList } from './scriptNavigation';
 
 /** Offers to duplicate a built-in script, or to edit or delete one that the user wrote. */
 export function ScriptActions({ script }: { script: Script }): ReactElement {
@@ -19,7 +20,7 @@ export function ScriptActions({ script }: { script: Script }): ReactElement {
 
   function deleteScript(): void {
     // Leaving first keeps this route from rendering Not found once the record is gone.
-    navigateBack();
+    returnToScriptList(script.category);
     void runAction(() => scripts.remove(script), {
       message: scriptStrings.deleted,
       onUndo: () => scripts.save(script),

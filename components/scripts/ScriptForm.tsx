@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { scriptStrings } from '@/constants/strings/scripts';
@@ -12,14 +10,14 @@ import { useRecordId } from '@/hooks/useRecordId';
 import { useStores } from '@/hooks/useStores';
 import {
   SCRIPT_BODY_MAX_LENGTH,
-  SCRIPT_CATEGORIES,
   SCRIPT_TITLE_MAX_LENGTH,
   scriptInputSchema,
   type Script,
 } from '@/lib/schemas/script';
 import { isBuiltInScript } from '@/lib/scripts';
 
-import { useCategoryParam } from './useCategoryParam';
+import { CategoryTabs } from './CategoryTabs';
+import { returnToScriptList, useCategoryParam } from './scriptNavigation';
 
 /** Edits `script` when the user wrote it. Otherwise adds a script, prefilled from `script` if any. */
 export function ScriptForm({ script }: { script?: Script }): ReactElement {
@@ -38,7 +36,7 @@ export function ScriptForm({ script }: { script?: Script }): ReactElement {
     onSave: (input) => scripts.save({ ...input, id, builtIn: false, premium: true }),
     onSaved({ category }) {
       toasts.show({ message: scriptStrings.saved });
-      router.dismissTo({ pathname: '/scripts', params: { category } });
+      returnToScriptList(category);
     },
   });
 
@@ -48,6 +46,7 @@ export function ScriptForm({ script }: { script?: Script }): ReactElement {
       submitLabel={strings.submit}
       form={form}
     >
+      <CategoryTabs {...form.getFieldProps('category')} />
       <Card style={{ gap: SPACING.lg }}>
         <TextField
           label={strings.title}
@@ -61,14 +60,6 @@ export function ScriptForm({ script }: { script?: Script }): ReactElement {
           maxLength={SCRIPT_BODY_MAX_LENGTH}
           lineCount={5}
           {...form.getFieldProps('body')}
-        />
-      </Card>
-      <Card>
-        <ChipGroup
-          label={scriptStrings.category}
-          options={SCRIPT_CATEGORIES}
-          optionLabels={scriptStrings.categories}
-          {...form.getFieldProps('category')}
         />
       </Card>
     </FormScreen>

@@ -9,17 +9,16 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenScrollView';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { scriptStrings } from '@/constants/strings/scripts';
 import { SPACING } from '@/constants/theme';
 import { useIsFeatureAvailable } from '@/hooks/usePremium';
 import { useStores } from '@/hooks/useStores';
-import { SCRIPT_CATEGORIES } from '@/lib/schemas/script';
 import { BUILT_IN_SCRIPTS } from '@/lib/scripts';
 
+import { CategoryTabs } from './CategoryTabs';
 import { LockedScripts } from './LockedScripts';
 import { ScriptCard } from './ScriptCard';
-import { useCategoryParam } from './useCategoryParam';
+import { useCategoryParam } from './scriptNavigation';
 
 export function ScriptListScreen(): ReactElement {
   const { scripts } = useStores();
@@ -40,10 +39,7 @@ export function ScriptListScreen(): ReactElement {
       isScrollable={false}
       header={<Header title={scriptStrings.title} />}
       subheader={
-        <SegmentedControl
-          label={scriptStrings.category}
-          options={SCRIPT_CATEGORIES}
-          optionLabels={scriptStrings.categories}
+        <CategoryTabs
           value={category}
           onChange={(nextCategory) => router.setParams({ category: nextCategory })}
         />

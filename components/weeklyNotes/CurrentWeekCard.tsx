@@ -33,6 +33,6 @@ export function CurrentWeekCard({ note }: { note: WeeklyNote }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scene: { height: 112 },
+  scene: { height: 148 },
   heading: { padding: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -21,7 +21,7 @@ export const guideStrings = {
   },
   search: 'Search apps',
   noResults: {
-    title: 'No guide for that yet',
+    title: 'No guide for that app',
     message:
       'Save your messages, then look for Block on their profile. It’s often under the three dots.',
   },

@@ -21,13 +21,14 @@ export const scriptStrings = {
   usage: 'When to use it',
   noReplyOwed: {
     title: 'Silence is an answer too',
-    subtitle: 'You don’t owe them a reply. If any message could put you in danger, don’t send one.',
+    subtitle:
+      'Unless a court, children or work require it, you owe no reply. If sending could put you in danger, don’t.',
   },
   copy: 'Copy',
   copied: 'Copied. Nothing was sent.',
   copyFailed: 'That wasn’t copied. Try again, or type it out.',
   clipboardNote:
-    'Leeward never sends anything. Copied text stays on your clipboard until you copy something else.',
+    'Leeward never sends anything. Copied text can stay on your clipboard, and can reach other devices signed in to your account.',
   customize: 'Make it your own',
   edit: 'Edit script',
   delete: 'Delete script',

@@ -39,7 +39,7 @@ export const states: ScreenState[] = [
     name: 'guides-no-results',
     url: '/guides?scenario=free',
     prepare: (page) => searchApps(page, 'pager'),
-    expectedText: 'No guide for that yet',
+    expectedText: 'No guide for that app',
   },
   {
     name: 'guides-no-contact',

@@ -1,5 +1,5 @@
 import type { ScreenState } from '../screenState';
-import { fillField, getControl, getVisibleText, press } from '../support';
+import { fillField, getVisibleText, press } from '../support';
 
 const LONG_TITLE = 'When they turn up at the school gate and ask to talk alone';
 const LONG_BODY = 'I won’t talk here. Please put anything about the children in writing. '.repeat(
@@ -11,7 +11,7 @@ export const states: ScreenState[] = [
   {
     name: 'scripts-lapsed-end',
     url: '/scripts?scenario=lapsed',
-    prepare: (page) => getControl(page, 'Write your own').scrollIntoViewIfNeeded(),
+    prepare: (page) => getVisibleText(page, 'hidden and kept').scrollIntoViewIfNeeded(),
     expectedText: '1 script you wrote, hidden and kept',
   },
   { name: 'scripts-premium', url: '/scripts?scenario=premium', expectedText: 'Your scripts' },
