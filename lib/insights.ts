@@ -1,3 +1,4 @@
+import { ISO_WEEKDAYS } from './focusWindows';
 import { URGE_ACTIONS, URGE_TRIGGERS, type Urge } from './schemas/urge';
 import { getMovingAverages, type DayTotal, type TrendPoint } from './strengthTrend';
 import { DAY_MS, getLocalDate, type Timestamp } from './time';
@@ -9,7 +10,6 @@ export type InsightRange = (typeof INSIGHT_RANGES)[number];
 
 const RANGE_DAY_COUNTS: Record<InsightRange, number> = { week: 7, month: 30, all: Infinity };
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const REPORTED_ACTIONS = URGE_ACTIONS.filter((action) => action !== 'none');
 
 export interface Bucket<Key> {

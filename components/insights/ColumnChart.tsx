@@ -33,7 +33,8 @@ export function ColumnChart(props: ColumnChartProps): ReactElement {
   const peakKeys = getPeakKeys(buckets);
   const highlightedKeys = selectedKey === undefined ? peakKeys : [selectedKey];
   const [detailKey = 0] = highlightedKeys;
-  const getCount = (key: number): number => buckets.find((bucket) => bucket.key === key)?.count ?? 0;
+  const getCount = (key: number): number =>
+    buckets.find((bucket) => bucket.key === key)?.count ?? 0;
   const counts = columnKeys.map(getCount);
   const totalCount = counts.reduce((sum, count) => sum + count, 0);
   const filledKeys = columnKeys.filter((key) => getCount(key) > 0);

@@ -38,7 +38,9 @@ export function InsightCharts({ insights, today }: InsightChartsProps): ReactEle
           icon="moon-outline"
           variant="tonal"
           isSmall
-          onPress={() => router.push({ pathname: '/focus-windows/new', params: { hour: peakHour } })}
+          onPress={() =>
+            router.push({ pathname: '/focus-windows/new', params: { hour: peakHour } })
+          }
         />
       </ColumnChart>
       <StrengthChart trend={insights.trend} today={today} />

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useClockTicker } from '@/hooks/useClockTicker';
 import { useMilestoneBackfill } from '@/hooks/useMilestoneBackfill';
+import { useReminderSync } from '@/hooks/useReminderSync';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStores } from '@/hooks/useStores';
 import { useSubscriptionSync } from '@/hooks/useSubscriptionSync';
@@ -14,6 +15,7 @@ export function BackgroundTasks(): null {
   useClockTicker();
   useMilestoneBackfill();
   useSubscriptionSync();
+  useReminderSync();
 
   useEffect(() => {
     // The timer lets the first screen draw before the pages are parsed.

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FocusBanner } from '@/components/focusWindows/FocusBanner';
 import { SafetyButton } from '@/components/safety/SafetyButton';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,8 +12,8 @@ interface TabScreenProps extends Omit<ScreenProps, 'header' | 'hasTabBar'> {
   tab: keyof typeof commonStrings.tabs;
 }
 
-/** A `Screen` above the tab bar, with Safety and Settings in its header. */
-export function TabScreen({ tab, ...screenProps }: TabScreenProps): ReactElement {
+/** A `Screen` above the tab bar, with Safety and Settings in its header and the focus banner. */
+export function TabScreen({ tab, subheader, ...screenProps }: TabScreenProps): ReactElement {
   return (
     <Screen
       {...screenProps}
@@ -26,6 +27,12 @@ export function TabScreen({ tab, ...screenProps }: TabScreenProps): ReactElement
             onPress={() => router.push('/settings')}
           />
         </Header>
+      }
+      subheader={
+        <>
+          <FocusBanner />
+          {subheader}
+        </>
       }
     />
   );
