@@ -18,7 +18,7 @@ export function formatStoredTime(time: string, formatter: Formatter): string {
   return formatter.formatTimeOfDay(hour, minute);
 }
 
-/** "Mon 10 PM to Tue 7 AM", or "Fri and Sat, 10 PM to 7 AM the next day" */
+/** "Mon 10 PM to Tue 7 AM", or "Fri and Sat, 10 PM to 7 AM next day" */
 export function formatSchedule(schedule: FocusSchedule, formatter: Formatter): string {
   const formatWeekday = (weekday: number): string => formatter.formatWeekday(weekday, 'short');
   const weekdays = formatter.weekdays.filter((weekday) => schedule.weekdays.includes(weekday));

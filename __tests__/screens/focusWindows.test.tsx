@@ -69,7 +69,7 @@ describe('adding', () => {
     await openApp();
     await fillMondayWindow();
     await press('Save focus window');
-    expect(screen.getByText('Mon 10 PM to Tue 7 AM Reminder on')).toBeOnTheScreen();
+    expect(screen.getByText('Mon 10 PM to Tue 7 AM')).toBeOnTheScreen();
   });
 
   test.each(['Enter a name.', 'Choose at least one day.'])(
@@ -91,6 +91,15 @@ describe('adding', () => {
     expect(stores.focusWindows.getState().records).toEqual([]);
   });
 
+  test('a new start clears the error about equal times', async () => {
+    const { services } = await openApp();
+    await fillMondayWindow();
+    await pickTime(services, 'Ends', '22:00');
+    await press('Save focus window');
+    await pickTime(services, 'Starts', '20:00');
+    expect(screen.queryAllByRole('alert')).toEqual([]);
+  });
+
   test('a failed write keeps the form and schedules nothing', async () => {
     const { services } = await openApp();
     await fillMondayWindow();
@@ -109,7 +118,7 @@ describe('adding', () => {
     });
     await press(/^Set a focus window for 12\sAM/);
     await press('Save focus window');
-    expect(getControl(/^Hardest hours, Every day, 11\sPM to 2\sAM the next day/)).toBeOnTheScreen();
+    expect(getControl(/^Hardest hours, Every day, 11\sPM to 2\sAM next day/)).toBeOnTheScreen();
   });
 
   test('an hour parameter outside the day is ignored', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatFocusEnd, formatSchedule } from '@/lib/focusScheduleText';
 import { getFocusEnd, getTimesAroundHour, isFocusWindowActive } from '@/lib/focusWindows';
@@ -123,7 +123,7 @@ describe('text', () => {
     [[1], '22:00', '07:00', 'Mon 10 PM to Tue 7 AM'],
     [[7], '23:30', '00:15', 'Sun 11:30 PM to Mon 12:15 AM'],
     [[3], '09:00', '17:00', 'Wed 9 AM to 5 PM'],
-    [[6, 5], '22:00', '07:00', 'Fri and Sat, 10 PM to 7 AM the next day'],
+    [[6, 5], '22:00', '07:00', 'Fri and Sat, 10 PM to 7 AM next day'],
     [EVERY_DAY, '21:00', '00:00', 'Every day, 9 PM to midnight'],
   ])('weekdays %j from %s to %s read "%s"', (weekdays, start, end, expectedText) => {
     expect(normalizeSpaces(formatSchedule({ weekdays, start, end }, formatter))).toBe(expectedText);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { insightStrings } from '@/constants/strings/insights';
 import { computeInsights, getEpochDay, getPeakKeys, rankBuckets } from '@/lib/insights';

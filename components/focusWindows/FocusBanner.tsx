@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { HeaderPill } from '@/components/ui/HeaderPill';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { focusWindowStrings } from '@/constants/strings/focusWindows';
@@ -14,12 +14,14 @@ import { useCurrentTimeSelector } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsFeatureAvailable } from '@/hooks/usePremium';
 import { useStores } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
 import { formatFocusEnd } from '@/lib/focusScheduleText';
 import { getFocusEnd } from '@/lib/focusWindows';
 
 /** Shown while any window is active. It omits the window's name, which may be private. */
 export function FocusBanner(): ReactElement | null {
   const strings = focusWindowStrings.banner;
+  const { colors } = useTheme();
   const formatter = useFormatter();
   const isAvailable = useIsFeatureAvailable('focusWindows');
   const focusWindows = useStore(useStores().focusWindows, (state) => state.records);
@@ -46,7 +48,17 @@ export function FocusBanner(): ReactElement | null {
           </AppText>
         </View>
       </Touchable>
-      <HeaderPill icon="leaf" label={strings.breathe} onPress={() => router.push('/breathing')} />
+      <Button
+        label={strings.breathe}
+        variant="text"
+        tone="script"
+        isSmall
+        onPress={() => router.push('/breathing')}
+        style={[
+          styles.button,
+          { backgroundColor: colors.surface, borderColor: colors.scriptContainer },
+        ]}
+      />
     </Card>
   );
 }
@@ -62,4 +74,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   text: { flex: 1 },
+  // The border insets the pill while the touch target keeps the banner's height.
+  button: { borderWidth: SPACING.xs, borderRadius: RADIUS.bar, paddingVertical: 0 },
 });

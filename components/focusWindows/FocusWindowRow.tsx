@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ListRow } from '@/components/ui/ListRow';
+import { AppText } from '@/components/ui/AppText';
 import { SwitchIndicator } from '@/components/ui/SwitchRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { focusWindowStrings } from '@/constants/strings/focusWindows';
@@ -17,16 +17,13 @@ import { formatSchedule } from '@/lib/focusScheduleText';
 import { isFocusWindowActive } from '@/lib/focusWindows';
 import type { FocusWindow } from '@/lib/schemas/focusWindow';
 
-function useStatusText(focusWindow: FocusWindow): string {
-  const strings = focusWindowStrings.status;
-  const isActive = useCurrentTimeSelector((now) => isFocusWindowActive(focusWindow, now));
-  const problem = useStore(useStores().focusWindows.reminders, (state) => state.problem);
-  if (!focusWindow.enabled) return strings.off;
+const strings = focusWindowStrings.status;
 
-  const isMissing = problem !== undefined && focusWindow.notificationIds.length === 0;
-  const requestedStatus = isMissing ? strings.reminderMissing : strings.reminderOn;
-  const reminderStatus = focusWindow.remind ? requestedStatus : strings.noReminder;
-  return isActive ? `${strings.active} · ${reminderStatus}` : reminderStatus;
+function getStatusText(focusWindow: FocusWindow, hasReminderProblem: boolean): string {
+  if (!focusWindow.enabled) return strings.off;
+  if (!focusWindow.remind) return strings.noReminder;
+  const isMissing = hasReminderProblem && focusWindow.notificationIds.length === 0;
+  return isMissing ? strings.reminderMissing : strings.reminderOn;
 }
 
 /** Two targets: the text opens the form, and the switch turns the window on or off. */
@@ -36,7 +33,12 @@ export function FocusWindowRow({ focusWindow }: { focusWindow: FocusWindow }): R
   const formatter = useFormatter();
   const playHaptic = useHaptics();
   const runAction = useRunAction();
-  const statusText = useStatusText(focusWindow);
+  const isActive = useCurrentTimeSelector((now) => isFocusWindowActive(focusWindow, now));
+  const hasProblem = useStore(focusWindows.reminders, (state) => state.problem !== undefined);
+  const scheduleText = formatSchedule(focusWindow, formatter);
+  const statusText = [isActive && strings.active, getStatusText(focusWindow, hasProblem)]
+    .filter(Boolean)
+    .join(' · ');
 
   function toggleEnabled(): void {
     playHaptic('selection');
@@ -45,15 +47,21 @@ export function FocusWindowRow({ focusWindow }: { focusWindow: FocusWindow }): R
 
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
-        <ListRow
-          title={name}
-          titleColor={enabled ? 'text' : 'textMuted'}
-          subtitle={`${formatSchedule(focusWindow, formatter)}\n${statusText}`}
-          trailing={null}
-          onPress={() => router.push({ pathname: '/focus-windows/[id]', params: { id } })}
-        />
-      </View>
+      <Touchable
+        aria-label={`${name}, ${scheduleText}, ${statusText}`}
+        onPress={() => router.push({ pathname: '/focus-windows/[id]', params: { id } })}
+        style={styles.summary}
+      >
+        <AppText variant="bodyBold" color={enabled ? 'text' : 'textMuted'}>
+          {name}
+        </AppText>
+        <AppText variant="detail" color={enabled ? 'text' : 'textMuted'}>
+          {scheduleText}
+        </AppText>
+        <AppText variant="captionBold" color={isActive ? 'script' : 'textMuted'}>
+          {statusText}
+        </AppText>
+      </Touchable>
       <Touchable
         role="switch"
         aria-label={focusWindowStrings.switchLabel(name)}
@@ -69,6 +77,6 @@ export function FocusWindowRow({ focusWindow }: { focusWindow: FocusWindow }): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  text: { flex: 1 },
-  switch: { justifyContent: 'center', paddingRight: SPACING.lg },
+  summary: { flex: 1, gap: 2, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
+  switch: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.lg },
 });

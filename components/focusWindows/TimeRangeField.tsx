@@ -29,8 +29,13 @@ export function TimeRangeField(props: TimeRangeFieldProps): ReactElement {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const [openBound, setOpenBound] = useState<Bound>();
-  // The schema reports equal times on `end`, but changing `start` corrects them too.
-  const error = props.start.value === props.end.value ? props.end.error : undefined;
+  const error = props.start.value === props.end.value ? strings.equalTimes : undefined;
+
+  function changeTime(bound: Bound, date: Date): void {
+    // The form records equal times as an error of `end`, which a new `start` must clear as well.
+    props.end.onChange(props.end.value);
+    props[bound].onChange(serializeTime(date.getHours(), date.getMinutes()));
+  }
 
   return (
     <Field label={strings.hours} hint={props.hint} error={error}>
@@ -70,9 +75,7 @@ export function TimeRangeField(props: TimeRangeFieldProps): ReactElement {
           label={strings.pickerLabels[openBound]}
           mode="time"
           value={new Date(`${PICKER_DATE}T${props[openBound].value}:00`)}
-          onChange={(date) =>
-            props[openBound].onChange(serializeTime(date.getHours(), date.getMinutes()))
-          }
+          onChange={(date) => changeTime(openBound, date)}
           onClose={() => setOpenBound(undefined)}
         />
       )}

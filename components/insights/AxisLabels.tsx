@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useTheme } from '@/hooks/useTheme';
 
 export const AXIS_MAX_FONT_SCALE = 1.15;
 
@@ -16,6 +17,7 @@ export interface AxisLabelsProps {
 
 /** Decorative: the chart's summary carries the values. */
 export function AxisLabels({ labels, alignment }: AxisLabelsProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.axis}>
       {labels.map((label) => (
@@ -27,7 +29,10 @@ export function AxisLabels({ labels, alignment }: AxisLabelsProps): ReactElement
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
-          style={alignment !== 'ends' && styles.column}
+          style={[
+            alignment !== 'ends' && styles.column,
+            alignment === 'start' && [styles.tick, { borderColor: colors.divider }],
+          ]}
         >
           {label}
         </AppText>
@@ -39,4 +44,5 @@ export function AxisLabels({ labels, alignment }: AxisLabelsProps): ReactElement
 const styles = StyleSheet.create({
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   column: { flex: 1 },
+  tick: { borderLeftWidth: 1, paddingLeft: 3 },
 });

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { insightStrings } from '@/constants/strings/insights';
 import { urgeStrings } from '@/constants/strings/urges';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { getPeakKeys, type Insights } from '@/lib/insights';
 
 import { AXIS_HOURS } from './AxisLabels';
@@ -22,6 +23,7 @@ interface InsightChartsProps {
 
 export function InsightCharts({ insights, today }: InsightChartsProps): ReactElement {
   const { weekdays, formatTimeOfDay, formatWeekday } = useFormatter();
+  const isCompact = useIsCompactLayout();
   const [peakHour = 0] = getPeakKeys(insights.hours);
   return (
     <>
@@ -35,7 +37,7 @@ export function InsightCharts({ insights, today }: InsightChartsProps): ReactEle
       >
         <Button
           label={insightStrings.hours.setFocusWindow(formatTimeOfDay(peakHour))}
-          icon="moon-outline"
+          icon={isCompact ? undefined : 'moon-outline'}
           variant="tonal"
           isSmall
           onPress={() =>

@@ -21,7 +21,7 @@ export const focusWindowStrings = {
     everyDay: 'Every day',
     midnight: 'midnight',
     range: (start: string, end: string) => `${start} to ${end}`,
-    nextDay: (time: string) => `${time} the next day`,
+    nextDay: (time: string) => `${time} next day`,
   },
   form: {
     newTitle: 'New focus window',
@@ -43,9 +43,8 @@ export const focusWindowStrings = {
     end: 'Ends',
     pickerLabels: { start: 'Start time', end: 'End time' },
     equalTimes: 'Choose an end time that’s different from the start.',
-    remind: 'Remind me',
-    remindHint: (notificationTitle: string) =>
-      `Around the start. It only says “${notificationTitle}”.`,
+    remind: 'Remind me around the start',
+    remindHint: (notificationTitle: string) => `It only says “${notificationTitle}.”`,
     enabled: 'Use this window',
   },
   banner: {

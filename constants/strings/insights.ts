@@ -22,7 +22,7 @@ export const insightStrings = {
   notEnoughData: {
     title: 'Not enough data yet',
     message: (missingCount: number) =>
-      `After ${formatCount(missingCount, 'more urge')}, you’ll see when they come and what gets you through.`,
+      `After ${formatCount(missingCount, 'more urge')}, your patterns show here.`,
     rangeMessage: (rangeName: string, urgeCount: number, missingCount: number) =>
       `You logged ${formatCount(urgeCount, 'urge')} in the last ${rangeName}. Charts need ${missingCount} more, or a longer range.`,
     logUrge: 'Log urge',
