@@ -1,0 +1,1 @@
+export { WhyILeftScreen as default } from '@/components/whyILeft/WhyILeftScreen';

@@ -1,0 +1,96 @@
+import { use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LogTimeField } from '@/components/logs/LogTimeField';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScrollViewportContext } from '@/components/ui/ScreenScrollView';
+import { TextField } from '@/components/ui/TextField';
+import { DURATION_MS } from '@/constants/motion';
+import { formStrings } from '@/constants/strings/forms';
+import { urgeStrings } from '@/constants/strings/urges';
+import { SPACING } from '@/constants/theme';
+import type { FieldProps } from '@/hooks/useForm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useStartOfToday } from '@/hooks/useStartOfToday';
+import { isDateTimePreset, type DateTimeValue } from '@/lib/dateTimePresets';
+import { NOTE_MAX_LENGTH } from '@/lib/schemas/fields';
+
+const NOTE_PROPS = { maxLength: NOTE_MAX_LENGTH, lineCount: 2, isOptional: true };
+
+interface TimeAndNotesProps {
+  time: FieldProps<DateTimeValue>;
+  triggerNote: FieldProps<string>;
+  actionNote: FieldProps<string>;
+}
+
+/** The urge form's collapsible fields. They start expanded with a note, and expand on an error. */
+export function TimeAndNotes({ time, triggerNote, actionNote }: TimeAndNotesProps): ReactElement {
+  const strings = urgeStrings.form;
+  const formatter = useFormatter();
+  const startOfToday = useStartOfToday();
+  const isCompact = useIsCompactLayout();
+  const { setFocusedField } = use(ScrollViewportContext);
+  const scrollTargetRef = useRef<View>(null);
+  const [state, setState] = useState<'collapsed' | 'initiallyExpanded' | 'expanded'>(
+    triggerNote.value || actionNote.value ? 'initiallyExpanded' : 'collapsed',
+  );
+  const isExpanded = state !== 'collapsed';
+  if (!isExpanded && [time, triggerNote, actionNote].some(({ error }) => error))
+    setState('expanded');
+
+  // The fields open below the visible area. Clearing the target stops later layouts scrolling to it.
+  useEffect(() => {
+    if (state !== 'expanded') return;
+    setFocusedField(scrollTargetRef.current);
+    const timer = setTimeout(() => setFocusedField(null), DURATION_MS.card);
+    return () => clearTimeout(timer);
+  }, [state, setFocusedField]);
+
+  const timeLabel = isDateTimePreset(time.value)
+    ? formStrings.presets[time.value]
+    : formatter.formatDateTime(time.value, startOfToday);
+  const collapsedLabel = isExpanded ? undefined : timeLabel;
+
+  return (
+    <>
+      <ListRow
+        title={strings.details}
+        subtitle={isCompact ? collapsedLabel : undefined}
+        aria-label={`${strings.details}, ${timeLabel}`}
+        aria-expanded={isExpanded}
+        onPress={() => setState(isExpanded ? 'collapsed' : 'expanded')}
+        trailing={
+          <>
+            {!isCompact && (
+              <AppText variant="detail" color="textMuted">
+                {collapsedLabel}
+              </AppText>
+            )}
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
+          </>
+        }
+      />
+      {isExpanded && (
+        <View
+          ref={isCompact ? undefined : scrollTargetRef}
+          collapsable={false}
+          style={styles.fields}
+        >
+          {/* All three fields do not fit a compact window, so only the first is scrolled to. */}
+          <View ref={isCompact ? scrollTargetRef : undefined} collapsable={false}>
+            <LogTimeField {...time} />
+          </View>
+          <TextField label={strings.triggerNote} {...NOTE_PROPS} {...triggerNote} />
+          <TextField label={strings.actionNote} {...NOTE_PROPS} {...actionNote} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: 0 },
+});
