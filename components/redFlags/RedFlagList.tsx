@@ -50,7 +50,7 @@ export function RedFlagList({ contact }: { contact: ContactRecord }): ReactEleme
   return (
     <LogList contact={contact} entries={matches} Row={RedFlagRow} emptyState={emptyState}>
       {redFlags.length > 0 && <RedFlagFilters filter={filter} onChange={setFilter} />}
-      {matchSummary && matches.length > 0 && <Footnote text={matchSummary} />}
+      {matchSummary && <Footnote text={matchSummary} />}
     </LogList>
   );
 }

@@ -27,7 +27,7 @@ export function ResetOffer({ occurredAt }: { occurredAt: Timestamp }): ReactElem
         </>
       }
     >
-      <EmptyState icon="boat-outline" title={title} message={message} />
+      <EmptyState icon="hourglass-outline" title={title} message={message} />
     </Screen>
   );
 }

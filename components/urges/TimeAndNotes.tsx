@@ -83,8 +83,18 @@ export function TimeAndNotes({ time, triggerNote, actionNote }: TimeAndNotesProp
           <View ref={isCompact ? scrollTargetRef : undefined} collapsable={false}>
             <LogTimeField {...time} />
           </View>
-          <TextField label={strings.triggerNote} {...NOTE_PROPS} {...triggerNote} />
-          <TextField label={strings.actionNote} {...NOTE_PROPS} {...actionNote} />
+          <TextField
+            label={strings.triggerNote}
+            placeholder={strings.triggerNotePlaceholder}
+            {...NOTE_PROPS}
+            {...triggerNote}
+          />
+          <TextField
+            label={strings.actionNote}
+            placeholder={strings.actionNotePlaceholder}
+            {...NOTE_PROPS}
+            {...actionNote}
+          />
         </View>
       )}
     </>

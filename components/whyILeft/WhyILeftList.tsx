@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ReadOnlyNotice } from '@/components/contacts/ReadOnlyNotice';
 import { NoRedFlagsState } from '@/components/redFlags/NoRedFlagsState';
 import { RedFlagCard } from '@/components/redFlags/RedFlagCard';
 import { Button } from '@/components/ui/Button';
@@ -37,7 +36,6 @@ export function WhyILeftList({ contact }: { contact: ContactRecord }): ReactElem
         <View style={styles.header}>
           {contact.reason && <ReasonCard reason={contact.reason} />}
           {!contact.reason && isWritable && <ReasonForm contactId={contact.id} />}
-          {!contact.reason && <ReadOnlyNotice contact={contact} />}
           {redFlags.length > 0 && (
             <SectionHeading title={whyILeftStrings.redFlagsHeading(redFlags.length)} />
           )}
