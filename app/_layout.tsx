@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { BackupTasks } from '@/components/backup/BackupTasks';
+import { RecoveryGate } from '@/components/backup/RecoveryGate';
+import { RecoveryScreen } from '@/components/backup/RecoveryScreen';
 import { LockGate } from '@/components/lock/LockGate';
 import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { NavigationTheme } from '@/components/shell/NavigationTheme';
@@ -13,10 +16,15 @@ export default function RootLayout(): ReactElement {
   return (
     <NavigationTheme>
       <StartupGate>
-        <BackgroundTasks />
+        <RecoveryGate>
+          <BackgroundTasks />
+          <BackupTasks />
+        </RecoveryGate>
         <LockGate>
           <PortalHost>
-            <RootStack />
+            <RecoveryGate fallback={<RecoveryScreen />}>
+              <RootStack />
+            </RecoveryGate>
           </PortalHost>
         </LockGate>
       </StartupGate>

@@ -9,6 +9,7 @@ import { createAuthenticatorFake } from './authenticator.fake';
 import { createBillingFake } from './billing.fake';
 import { createBrowserServices } from './browser/createBrowserServices';
 import type { DevOptions } from './devOptions';
+import { createFilesFake } from './files.fake';
 import { createRemindersFake } from './reminders.fake';
 import { buildScenario } from './scenarios/buildScenario';
 import { seedStorage } from './scenarios/seedStorage';
@@ -28,7 +29,18 @@ async function getIsPremium(
 /** Builds the services that `options` describe, and seeds their storage if it names a scenario. */
 export async function createDevServices(options: DevOptions): Promise<Services> {
   const services = Platform.OS === 'web' ? createBrowserServices() : createDeviceServices();
-  if (options.scenario === 'large') services.storage = createStorageFake();
+  if (options.scenario === 'large') {
+    services.storage = createStorageFake();
+    // The snapshot stays in memory too, or it would outlive the storage that it copies.
+    const { hasSnapshot, readSnapshot, writeSnapshot, removeSnapshot } = createFilesFake();
+    services.files = {
+      ...services.files,
+      hasSnapshot,
+      readSnapshot,
+      writeSnapshot,
+      removeSnapshot,
+    };
+  }
   if (options.reminders !== 'device') services.reminders = createRemindersFake(options.reminders);
   if (options.auth !== 'device') services.authenticator = createAuthenticatorFake(options.auth);
   if (options.scenario)

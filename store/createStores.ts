@@ -3,6 +3,7 @@ import { urgeSchema, type Urge } from '@/lib/schemas/urge';
 import type { Services } from '@/services/services';
 import { createDatabase } from '@/storage/database';
 
+import { createRecoveryStore, type RecoveryStore } from './backup/recoveryStore';
 import { createClockStore, type ClockStore } from './clockStore';
 import type { CollectionStore } from './collectionStore';
 import { createContactLogStore } from './contactLogStore';
@@ -19,6 +20,7 @@ import { createToastStore } from './toastStore';
 export interface Stores extends StoreContext {
   clock: ClockStore;
   lock: LockStore;
+  recovery: RecoveryStore;
   subscription: Subscription;
   urges: CollectionStore<Urge>;
   redFlags: CollectionStore<RedFlag>;
@@ -49,6 +51,7 @@ export function createStores(services: Services): Stores {
     ...context,
     clock,
     lock,
+    recovery: createRecoveryStore(context),
     subscription: createSubscription(context, lock),
     urges: createContactLogStore(context, 'urges', urgeSchema),
     redFlags: createContactLogStore(context, 'redFlags', redFlagSchema),

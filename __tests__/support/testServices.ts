@@ -1,5 +1,6 @@
 import { createAuthenticatorFake } from '@/dev/authenticator.fake';
 import { createBillingFake } from '@/dev/billing.fake';
+import { createFilesFake } from '@/dev/files.fake';
 import { createRemindersFake } from '@/dev/reminders.fake';
 import { seedStorage, type SeedData } from '@/dev/scenarios/seedStorage';
 import { createStorageFake } from '@/dev/storage.fake';
@@ -12,6 +13,7 @@ export const PREMIUM_SETTINGS = { onboarded: true, entitlementPremium: true };
 export async function createTestServices(data: SeedData = {}) {
   const services = {
     storage: createStorageFake(),
+    files: createFilesFake(),
     billing: createBillingFake({ isPremium: data.settings?.entitlementPremium }),
     reminders: createRemindersFake(),
     authenticator: createAuthenticatorFake(),

@@ -4,7 +4,7 @@ export const privacyStrings = {
     storage: {
       title: 'It stays on this phone',
       message:
-        'There is no account, no tracking and no ads. What you write is left out of cloud backups, and leaves only in a file that you export. If you lose the phone or remove Leeward, it is gone.',
+        'There is no account, no tracking and no ads. What you write, and the recovery copy that Leeward keeps in case of a fault, are left out of cloud backups. It leaves only in a file that you export, which anyone who gets it can read. Without that file, losing the phone or removing Leeward loses it all.',
     },
     lock: {
       title: 'The lock is a screen lock',

@@ -6,10 +6,12 @@ import { createRemindersFake } from '@/dev/reminders.fake';
 import type { Services } from '@/services/services';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFiles } from './browserFiles';
 
 export function createBrowserServices(): Services {
   return {
     storage: AsyncStorage,
+    files: browserFiles,
     billing: createBillingFake(),
     reminders: createRemindersFake(),
     authenticator: createAuthenticatorFake(),

@@ -18,9 +18,10 @@ export interface SeedData {
   focusWindows?: FocusWindow[];
 }
 
-/** Replaces everything in `services.storage` with `data`, through the app's own stores. */
+/** Replaces everything in `services.storage` with `data`, through the app's own stores, and drops the snapshot. */
 export async function seedStorage(services: Services, data: SeedData): Promise<void> {
   const stores = createStores(services);
+  await services.files.removeSnapshot();
   await stores.database.clear();
   if (data.settings) await stores.settings.update(data.settings);
   for (const contact of data.contacts ?? []) await stores.contacts.merge(contact.id, () => contact);
