@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createContact, resetCounter } from '@/lib/contactChanges';
 import { RELATIONSHIPS } from '@/lib/schemas/contact';
