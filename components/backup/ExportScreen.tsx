@@ -70,6 +70,9 @@ interface ExportCardProps {
 function ExportCard({ format, task, onShare }: ExportCardProps): ReactElement {
   const { title, subtitle, message, action } = exportStrings[format];
   const { icon, tone, buttonVariant } = FORMAT_STYLES[format];
+  // A short export goes from 0 straight to 1, and shows only the busy button.
+  const progress = task?.progress ?? 0;
+  const isPartlyDone = progress > 0 && progress < 1;
   return (
     <Card isFlush style={styles.card}>
       <ListRow icon={icon} tone={tone} title={title} subtitle={subtitle} />
@@ -83,9 +86,7 @@ function ExportCard({ format, task, onShare }: ExportCardProps): ReactElement {
           isBusy={task?.progress !== undefined}
           onPress={onShare}
         />
-        {task?.progress !== undefined && (
-          <TaskProgress label={exportStrings.preparing} progress={task.progress} />
-        )}
+        {isPartlyDone && <TaskProgress label={exportStrings.preparing} progress={progress} />}
       </View>
     </Card>
   );

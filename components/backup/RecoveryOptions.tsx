@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { HeaderPill } from '@/components/ui/HeaderPill';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -35,14 +37,16 @@ export function RecoveryOptions({ onRestore, onOpenSafety }: RecoveryOptionsProp
 
   return (
     <Screen
+      header={
+        <Header title={strings.header} leftAction="none">
+          <HeaderPill icon="shield-checkmark" label={commonStrings.safety} onPress={onOpenSafety} />
+        </Header>
+      }
       footer={
-        <>
-          <Button
-            label={snapshot ? strings.useSnapshot : strings.useFile}
-            onPress={() => onRestore(snapshot ? 'snapshot' : 'file')}
-          />
-          <Button label={commonStrings.safety} variant="text" onPress={onOpenSafety} />
-        </>
+        <Button
+          label={snapshot ? strings.useSnapshot : strings.useFile}
+          onPress={() => onRestore(snapshot ? 'snapshot' : 'file')}
+        />
       }
     >
       <EmptyState

@@ -87,8 +87,8 @@ export const restoreStrings = {
   sources: { file: 'Backup file', snapshot: 'Recovery copy' },
   savedAt: (dateTime: string) => `Saved ${dateTime}`,
   countsHeading: 'What it holds',
-  existingCount: (count: number) => `${count.toLocaleString()} already on this phone`,
-  allExisting: 'Already on this phone',
+  existingCount: (count: number) => `${count.toLocaleString()} already here`,
+  allExisting: 'Already here',
   mergeNote:
     'Nothing on this phone is replaced. Anything you deleted after this was saved comes back.',
   skippedResets: (count: number) =>
@@ -101,7 +101,7 @@ export const restoreStrings = {
   restoring: { title: 'Restoring your record', message: 'Keep Leeward open for a moment.' },
   interruptedTitle: 'Restore didn’t finish',
   interrupted: (reason: string) => `${reason} It picks up where it stopped.`,
-  done: { title: 'Your record is back', message: 'It’s all on this phone, ready when you are.' },
+  done: { title: 'Your record is back', message: 'You can pick up where you left off.' },
   fileReminder: 'Anyone can still read the file. Delete it, or keep it somewhere safe.',
 };
 

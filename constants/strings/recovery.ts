@@ -1,4 +1,5 @@
 export const recoveryStrings = {
+  header: 'Recovery',
   title: 'Let’s get your record back',
   withSnapshot: 'This phone couldn’t open what you saved. Leeward kept a recovery copy.',
   withoutSnapshot:
