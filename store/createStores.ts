@@ -46,17 +46,24 @@ export function createStores(services: Services): Stores {
   contacts.subscribe(clock.refresh);
 
   const lock = createLockStore(context);
+  const focusWindows = createFocusWindowStore(context);
+
+  const recovery = createRecoveryStore(context);
+  // No background task watches the focus windows while a recovery changes them.
+  recovery.subscribe(({ isPending }, previous) => {
+    if (previous.isPending && !isPending) void focusWindows.reminders.reconcile();
+  });
 
   return {
     ...context,
     clock,
     lock,
-    recovery: createRecoveryStore(context),
+    recovery,
     subscription: createSubscription(context, lock),
     urges: createContactLogStore(context, 'urges', urgeSchema),
     redFlags: createContactLogStore(context, 'redFlags', redFlagSchema),
     scripts: createScriptStore(context),
     journal: createJournalStore(context),
-    focusWindows: createFocusWindowStore(context),
+    focusWindows,
   };
 }

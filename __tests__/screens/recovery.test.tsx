@@ -1,4 +1,5 @@
 import { buildFullData, damageValue, getRecords } from '../support/backupSupport';
+import { buildFocusWindow } from '../support/builders';
 import { pressAndFinish } from '../support/pressAndFinish';
 import {
   getControl,
@@ -49,6 +50,28 @@ describe('the recovery screen', () => {
     const { stores } = await app.restart();
     expect(screen.getByRole('timer')).toBeVisible();
     expect(getRecords(stores)).toEqual(app.expectedRecords);
+  });
+
+  test('reminders are scheduled for restored focus windows', async () => {
+    const app = await renderApp({
+      data: { ...buildFullData(), focusWindows: [buildFocusWindow()] },
+    });
+    await leaveAndReturn(1000);
+    emptyStorage(app.services);
+    const { stores } = await app.restart();
+    await restoreSnapshot();
+    expect(getRecords(stores).focusWindows[0].notificationIds).toHaveLength(1);
+  });
+
+  test('a read error suggests a relaunch first, and the snapshot still restores', async () => {
+    await launchAfterFault(({ storage }) => {
+      const { multiGet } = storage;
+      storage.multiGet = async (keys) =>
+        (await multiGet(keys)).map(([key, value]) => [key, key === 'settings' ? null : value]);
+    });
+    expect(screen.getByText('Try this first')).toBeVisible();
+    await restoreSnapshot();
+    expect(screen.getByRole('timer')).toBeVisible();
   });
 
   test('writes nothing until the user chooses', async () => {

@@ -9,11 +9,31 @@ async function chooseExport(page, targetScenario, buttonName = 'Share backup') {
   await chooseFile(page, file);
 }
 
+/** Holds a task at its third progress report, by dropping the timer that it yields to. */
+function suspendTask(page) {
+  return page.evaluate(() => {
+    const { setTimeout } = window;
+    let yieldCount = 0;
+    window.setTimeout = (callback, delayMs) =>
+      delayMs === undefined && ++yieldCount > 2 ? 0 : setTimeout(callback, delayMs);
+  });
+}
+
 const emptyStorage = () => localStorage.clear();
 
 export const states: ScreenState[] = [
   { name: 'export', url: '/export?scenario=premium', expectedText: 'Full backup' },
   { name: 'export-locked', url: '/export?scenario=free', expectedText: 'Data export' },
+  {
+    name: 'export-progress',
+    url: '/export?scenario=large',
+    async prepare(page) {
+      await getControl(page, 'Share spreadsheet').waitFor();
+      await suspendTask(page);
+      await press(page, 'Share spreadsheet');
+    },
+    expectedText: /^\d\d%$/,
+  },
   {
     name: 'export-failed',
     url: '/export?scenario=premium',
@@ -56,6 +76,17 @@ export const states: ScreenState[] = [
     url: '/export?scenario=large&records=5000',
     prepare: (page) => chooseExport(page, 'premium'),
     expectedText: '70 already here',
+  },
+  {
+    name: 'restore-progress',
+    url: '/export?scenario=large',
+    async prepare(page) {
+      await chooseExport(page, 'fresh');
+      await getControl(page, 'Restore').waitFor();
+      await suspendTask(page);
+      await press(page, 'Restore');
+    },
+    expectedText: /^\d\d%$/,
   },
   {
     name: 'restore-interrupted',

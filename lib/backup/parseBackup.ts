@@ -137,10 +137,7 @@ export async function parseBackup(
     urges: lists.urges,
     scripts: lists.scripts,
     journalEntries: lists.journalEntries,
-    focusWindows: lists.focusWindows.map((focusWindow) => ({
-      ...focusWindow,
-      notificationIds: [],
-    })),
+    focusWindows: lists.focusWindows,
     settings: envelope.settings,
   };
 }

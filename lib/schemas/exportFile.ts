@@ -31,7 +31,12 @@ export const EXPORT_RECORD_SCHEMAS = {
   urges: urgeSchema,
   scripts: scriptSchema,
   journalEntries: journalEntrySchema,
-  focusWindows: v.omit(focusWindowSchema, ['notificationIds']),
+  // Notification ids mean something only on the phone that scheduled them.
+  focusWindows: v.pipe(
+    v.looseObject({}),
+    v.transform((focusWindow): unknown => ({ ...focusWindow, notificationIds: [] })),
+    focusWindowSchema,
+  ),
 };
 
 export type ExportListName = keyof typeof EXPORT_RECORD_SCHEMAS;
