@@ -4,7 +4,7 @@ export const preparationStrings = {
   danger: {
     title: 'Cutting contact can raise the danger',
     message:
-      'Some people lash out when they lose control. If you’re afraid of them, talk to an advocate before you change anything. Safety lists helplines.',
+      'Some people lash out when they lose control. If you’re afraid of them, talk to an advocate first. Safety lists helplines. If you need to get out now, go. This list can wait.',
   },
-  pace: 'Go in any order, and skip what doesn’t fit. If you need to get out now, go. None of this has to come first.',
+  pace: 'Go in any order, and skip what doesn’t fit.',
 };
