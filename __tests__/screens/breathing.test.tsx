@@ -165,6 +165,24 @@ describe('the ending', () => {
     expect(screen.getByText('1:59 left')).toBeOnTheScreen();
   });
 
+  test('Log urge opens the form in place of the exercise', async () => {
+    const { getPathname } = await openBreathing();
+    await advanceTime(120_000);
+    await press('Log urge');
+    expect(getPathname()).toBe('/urges/new');
+    await press('Close');
+    expect(getPathname()).toBe('/');
+  });
+
+  test('Log urge returns to the urge form that started the exercise', async () => {
+    await openBreathing({}, '/urges/new');
+    await press('Loneliness', 'radio');
+    await navigateTo('/breathing?from=urge');
+    await advanceTime(120_000);
+    await press('Log urge');
+    expect(getControl('Loneliness', 'radio')).toBeChecked();
+  });
+
   test('Done returns to the previous screen', async () => {
     const { getPathname } = await openBreathing();
     await advanceTime(120_000);

@@ -13,7 +13,7 @@ import {
   screen,
   setAppState,
 } from '../support/renderApp';
-import { launchStores, PREMIUM_SETTINGS } from '../support/testServices';
+import { createTestServices, launchStores, PREMIUM_SETTINGS } from '../support/testServices';
 
 const ENTRY = buildJournalEntry({ body: 'Slept well.' });
 
@@ -116,6 +116,14 @@ describe('saved entries', () => {
     expect(getControl(/Slept well/)).toBeOnTheScreen();
   });
 
+  test('two quick taps on Delete close only the entry', async () => {
+    const { getPathname } = await openJournal([ENTRY]);
+    await press(/Slept well/);
+    fireEvent.press(getControl('Delete entry'));
+    await press('Delete entry');
+    expect(getPathname()).toBe('/journal');
+  });
+
   test('search narrows the list', async () => {
     await openJournal([ENTRY, buildJournalEntry({ body: 'Called my sister.' })]);
     fillField('Search your journal', 'SISTER');
@@ -135,7 +143,10 @@ describe('drafts', () => {
     const app = await openJournal();
     await startEntry('Half a thought');
     await advanceTime(DRAFT_WRITE_DELAY_MS);
-    await app.restart({ url: '/journal' });
+    // A killed app runs no cleanup, so the new launch gets a copy of storage from before unmount.
+    const services = await createTestServices();
+    services.storage.values = new Map(app.services.storage.values);
+    await app.restart({ services, url: '/journal' });
     await press('Draft');
     expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
   });
@@ -196,6 +207,14 @@ describe('drafts', () => {
     await press(/Slept well/);
     await press('Close');
     expect(screen.queryByText('Drafts')).toBeNull();
+  });
+
+  test('closing at once does not claim that an unstored draft was kept', async () => {
+    const { services } = await openJournal();
+    services.storage.shouldFailWrites = true;
+    await startEntry('No room');
+    await press('Close');
+    expect(screen.getByRole('alert')).toHaveTextContent('Your draft isn’t stored yet');
   });
 
   test('a draft that cannot be stored shows a notice', async () => {

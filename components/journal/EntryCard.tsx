@@ -46,7 +46,7 @@ export const EntryCard = memo(function EntryCard({
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </View>
       {promptText && (
-        <AppText variant="label" color="accent" numberOfLines={2}>
+        <AppText variant="label" color={draftLabel ? 'text' : 'accent'} numberOfLines={2}>
           {promptText}
         </AppText>
       )}

@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Footnote } from '@/components/ui/Footnote';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -45,6 +44,12 @@ export function JournalEditor({ initialDraft, entry }: JournalEditorProps): Reac
   const formatter = useFormatter();
   const now = useCurrentTime();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isRemoved, setIsRemoved] = useState(false);
+
+  // Navigating from state keeps a double tap on Delete from closing two screens.
+  useEffect(() => {
+    if (isRemoved) navigateBack();
+  }, [isRemoved]);
 
   const form = useForm({
     initialValues: initialDraft,
@@ -64,7 +69,7 @@ export function JournalEditor({ initialDraft, entry }: JournalEditorProps): Reac
   async function closeOnSuccess(removal: Promise<boolean>): Promise<void> {
     if (!(await removal)) return;
     stopDraftSync();
-    navigateBack();
+    setIsRemoved(true);
   }
 
   const deleteButton = (entry || hasChanges) && (
@@ -88,19 +93,19 @@ export function JournalEditor({ initialDraft, entry }: JournalEditorProps): Reac
         <TextField
           label={strings.body}
           placeholder={strings.bodyPlaceholder}
-          hint={entry ? undefined : strings.draftHint}
+          hint={
+            entry ? strings.writtenAt(formatter.formatDateTime(createdAt, now)) : strings.draftHint
+          }
           maxLength={JOURNAL_BODY_MAX_LENGTH}
           lineCount={9}
           {...form.getFieldProps('body')}
         />
-        {entry && <Footnote text={strings.writtenAt(formatter.formatDateTime(createdAt, now))} />}
       </Card>
       <DraftErrorNotice />
       {entry && hasChanges && (
         <Notice icon="create-outline" tone="urge" message={strings.hasDraft}>
           <Button
             label={strings.discardChanges}
-            variant="text"
             tone="urge"
             isSmall
             onPress={() => setIsConfirmingDiscard(true)}

@@ -26,12 +26,14 @@ export function useDraftSync(draft: JournalDraft, entry: JournalEntry | undefine
     if (status !== 'active') void drafts.flush();
   });
 
-  const confirmKeptDraft = useEffectEvent(() => {
-    if (drafts.find(draft.id) && !drafts.getState().hasWriteError) {
-      toasts.show({ message: journalStrings.draftKept });
-    }
+  const reportKeptDraft = useEffectEvent(async () => {
+    await drafts.flush();
+    if (!drafts.find(draft.id)) return;
+    const isError = drafts.getState().hasWriteError;
+    const message = isError ? journalStrings.draftWriteFailed.title : journalStrings.draftKept;
+    toasts.show({ message, isError });
   });
-  useEffect(() => () => confirmKeptDraft(), []);
+  useEffect(() => () => void reportKeptDraft(), []);
 
   return () => {
     isStopped.current = true;

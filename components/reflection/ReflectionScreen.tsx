@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { useJournalEntries } from '@/hooks/useJournalEntries';
-import { DAY_MS } from '@/lib/time';
 import { getReflectionPrompt } from '@/lib/prompts';
+import { DAY_MS } from '@/lib/time';
 
 import { RecentAnswers } from './RecentAnswers';
 import { ReflectionForm } from './ReflectionForm';

@@ -24,6 +24,6 @@ export const breathingStrings = {
   tonesHint: 'Quiet while your phone is on silent',
   ending: {
     title: 'You gave yourself two minutes',
-    message: 'Notice how you feel now. Nothing has to be decided or answered this moment.',
+    message: 'Notice how you feel now. Nothing has to be decided or answered right away.',
   },
 };

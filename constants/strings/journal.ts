@@ -7,7 +7,7 @@ export const journalStrings = {
   draft: 'Draft',
   unsavedChanges: 'Unsaved changes',
   starters: {
-    prompt: { title: 'Start from a prompt', subtitle: 'A question to get you going' },
+    prompt: { title: 'Start from a prompt', subtitle: 'One question to begin' },
     letter: { title: 'A letter you never send', subtitle: 'Say it here instead' },
   },
   empty: {
@@ -37,12 +37,12 @@ export const journalStrings = {
     draftHint: 'If you leave, your words are kept as a draft.',
     writtenAt: (dateTime: string) => `Written ${dateTime}`,
     contact: 'Who is it about?',
-    noContact: 'No one in particular',
+    noContact: 'No one',
     submit: 'Save entry',
     delete: 'Delete entry',
     discardDraft: 'Discard draft',
     discardChanges: 'Discard changes',
-    hasDraft: 'This entry has changes that aren’t saved yet.',
+    hasDraft: 'Your changes aren’t saved yet.',
   },
   discardDraft: {
     title: 'Discard this draft?',

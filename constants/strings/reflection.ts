@@ -10,7 +10,7 @@ export const reflectionStrings = {
   deleteLabel: (dateTime: string) => `Delete answer from ${dateTime}`,
   pastAnswers: 'Past answers',
   seeAll: (answerCount: number) => `See all ${answerCount} answers`,
-  empty: { title: 'No answers yet', message: 'Each answer you save is kept here to reread.' },
+  empty: { title: 'No answers yet', message: 'Your answers are kept here.' },
   answerQuestion: 'Answer a question',
   lapsed: 'Your answers are still yours to read or delete. New ones are part of Premium.',
 };
