@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { formStrings } from '@/constants/strings/forms';
 import { journalStrings } from '@/constants/strings/journal';
+import { SPACING } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useForm } from '@/hooks/useForm';
@@ -106,9 +107,11 @@ export function JournalEditor({ initialDraft, entry }: JournalEditorProps): Reac
         <Notice icon="create-outline" tone="urge" message={strings.hasDraft}>
           <Button
             label={strings.discardChanges}
+            variant="text"
             tone="urge"
             isSmall
             onPress={() => setIsConfirmingDiscard(true)}
+            style={{ marginVertical: -SPACING.sm }}
           />
         </Notice>
       )}

@@ -62,6 +62,7 @@ export function JournalScreen(): ReactElement {
     >
       <ScreenList
         data={matches}
+        initialNumToRender={6}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <EntryCard entry={item} />}
         ListHeaderComponent={listHeader}
