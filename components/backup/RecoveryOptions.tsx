@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { commonStrings } from '@/constants/strings/common';
 import { recoveryStrings as strings } from '@/constants/strings/recovery';
-import { useContacts } from '@/hooks/useContacts';
+import { useIsOnboarded } from '@/hooks/useContacts';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useStores } from '@/hooks/useStores';
 import { deleteAllData } from '@/store/deleteAllData';
@@ -30,7 +30,7 @@ export function RecoveryOptions({ onRestore, onOpenSafety }: RecoveryOptionsProp
   const runAction = useRunAction();
   const { snapshot, snapshotError } = useStore(stores.recovery);
   const { damagedKeys, isWritePaused } = useStore(stores.database.status);
-  const hasStoredData = useContacts().length > 0 || damagedKeys.length > 0;
+  const hasStoredData = useIsOnboarded() || damagedKeys.length > 0;
   const [openSheet, setOpenSheet] = useState<'skipSnapshot' | 'freshStart'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const continueWithoutRestore = (): void => void runAction(stores.recovery.continueWithoutRestore);

@@ -4,7 +4,7 @@ export const privacyStrings = {
     storage: {
       title: 'It stays on this phone',
       message:
-        'There is no account, no tracking and no ads. What you write, and the recovery copy that Leeward keeps in case of a fault, are left out of cloud backups. It leaves only in a file that you export, which anyone who gets it can read. Without that file, losing the phone or removing Leeward loses it all.',
+        'There is no account, no tracking and no ads. Your record and its recovery copy are left out of cloud backups. They leave only in a file that you export. Without one, losing the phone or removing Leeward loses both.',
     },
     lock: {
       title: 'The lock is a screen lock',

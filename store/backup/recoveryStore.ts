@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { BackupError, type Backup } from '@/lib/backup/backup';
+import { isUnusedPlaceholder } from '@/lib/backup/orphanedRecords';
 import { ignoreProgress } from '@/lib/batches';
 import type { Files } from '@/services/files';
 import type { StoreContext } from '@/store/storeContext';
@@ -42,6 +43,14 @@ async function loadSnapshot(files: Files): Promise<SnapshotResult> {
   }
 }
 
+/** Judges storage that lacks the `onboarded` flag or every contact by what the snapshot holds. */
+function isDataLost(onboarded: boolean, { snapshot, snapshotError }: SnapshotResult): boolean {
+  // Only an onboarded app writes a snapshot.
+  if (!onboarded) return snapshot !== undefined || snapshotError !== undefined;
+  // A settings write can follow the loss, which leaves the flag as the only stored value.
+  return snapshot?.contacts.some((contact) => !isUnusedPlaceholder(contact)) ?? false;
+}
+
 export function createRecoveryStore(context: StoreContext): RecoveryStore {
   const { services, database, settings, contacts } = context;
   const store = createStore<RecoveryState>(() => SETTLED_STATE);
@@ -70,12 +79,11 @@ export function createRecoveryStore(context: StoreContext): RecoveryStore {
     finish,
     async detectFault() {
       const { onboarded } = settings.getState();
-      const isDamaged = hasUnresolvedDamage(database.status.getState(), settings.getState());
-      // While the settings and a contact are readable, Home's notice reports the damage.
-      if (onboarded && (!isDamaged || contacts.getState().contacts.length > 0)) return;
-      // Only an onboarded app writes a snapshot, so finding one here means that data was lost.
+      // While the settings and a contact are readable, Home's notice reports any damage.
+      if (onboarded && contacts.getState().contacts.length > 0) return;
       const result = await loadSnapshot(services.files);
-      if (!isDamaged && !result.snapshot && !result.snapshotError) return;
+      const isDamaged = hasUnresolvedDamage(database.status.getState(), settings.getState());
+      if (!isDamaged && !isDataLost(onboarded, result)) return;
       if (!onboarded) await reinstateSettings(result.snapshot);
       store.setState({ isPending: true, ...result });
     },

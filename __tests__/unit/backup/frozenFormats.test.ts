@@ -37,6 +37,12 @@ test('storage version 1 opens with every setting', async () => {
   expect(settings.getState()).toMatchObject(storedValues.settings.data);
 });
 
+test('storage version 1 opens with its journal draft', async () => {
+  const { drafts } = (await launchStorageVersion1()).journal;
+  await drafts.load();
+  expect(drafts.find('entry-3')).toEqual(storedValues['journalDraft:entry-3'].data);
+});
+
 test('export version 1 restores every record', async () => {
   const stores = await launchWithData();
   await restoreFile(stores, readFixture('export-v1.json'));

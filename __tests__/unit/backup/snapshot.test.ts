@@ -1,6 +1,7 @@
 import { acknowledgeDamage } from '@/store/backup/storageDamage';
 import { createSnapshotWriter } from '@/store/backup/snapshotWriter';
 import { deleteAllData } from '@/store/deleteAllData';
+import { deleteContact } from '@/store/deleteContact';
 
 import {
   buildFullData,
@@ -130,6 +131,20 @@ describe('detecting a fault', () => {
     services.storage.values.clear();
     await (await launchStores(services)).subscription.refreshEntitlement();
     expect(await isRecoveryPending(services)).toBe(true);
+  });
+
+  test('storage that was emptied before a settings write counts as lost', async () => {
+    const { stores, services } = await launchWithSnapshot();
+    services.storage.values.clear();
+    await stores.settings.update({ theme: 'dark' });
+    expect(await isRecoveryPending(services)).toBe(true);
+  });
+
+  test('deleting the last contact is not a fault', async () => {
+    const { stores, updateSnapshot, services } = await launchWithSnapshot();
+    await deleteContact(stores, 'j');
+    await updateSnapshot();
+    expect(await isRecoveryPending(services)).toBe(false);
   });
 
   test('a first contact whose settings write failed is not a fault', async () => {
