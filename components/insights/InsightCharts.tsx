@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { insightStrings } from '@/constants/strings/insights';
@@ -22,7 +22,7 @@ interface InsightChartsProps {
 }
 
 export function InsightCharts({ insights, today }: InsightChartsProps): ReactElement {
-  const { weekdays, formatTimeOfDay, formatWeekday } = useFormatter();
+  const { formatTimeOfDay } = useFormatter();
   const isCompact = useIsCompactLayout();
   const [peakHour = 0] = getPeakKeys(insights.hours);
   return (
@@ -46,6 +46,18 @@ export function InsightCharts({ insights, today }: InsightChartsProps): ReactEle
         />
       </ColumnChart>
       <StrengthChart trend={insights.trend} today={today} />
+      <SecondaryCharts insights={insights} />
+    </>
+  );
+}
+
+/** These start below the fold, so they render after the first frame. */
+function SecondaryCharts({ insights }: { insights: Insights }): ReactElement | null {
+  const { weekdays, formatWeekday } = useFormatter();
+  const isPastFirstFrame = useDeferredValue(true, false);
+  if (!isPastFirstFrame) return null;
+  return (
+    <>
       <ColumnChart
         strings={insightStrings.weekdays}
         buckets={insights.weekdays}

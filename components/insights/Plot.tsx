@@ -10,6 +10,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { AXIS_MAX_FONT_SCALE, AxisLabels, type AxisLabelsProps } from './AxisLabels';
 
 const PLOT_HEIGHT = 112;
+/** The first frame is drawn at this width and stretched to fit, so that it is never blank. */
+const UNMEASURED_WIDTH = 300;
 /** Keeps a marker at the edge of the plot inside the SVG. */
 const PLOT_INSET = 8;
 
@@ -36,7 +38,7 @@ export function Plot(props: PlotProps): ReactElement {
   const { summary, maxValue, axisLabels, axisAlignment, onSelect, renderMarks } = props;
   const { colors } = useTheme();
   const playHaptic = useHaptics();
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(UNMEASURED_WIDTH);
   const innerWidth = width - 2 * PLOT_INSET;
   const gridValues = [maxValue, maxValue / 2, 0];
   const getX: PlotScale['getX'] = (position) => PLOT_INSET + position * innerWidth;
@@ -67,26 +69,29 @@ export function Plot(props: PlotProps): ReactElement {
           accessible
           role="img"
           aria-label={summary}
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width || UNMEASURED_WIDTH)}
           onStartShouldSetResponder={() => true}
           onResponderRelease={(event) => selectAt(event.nativeEvent.locationX)}
           style={styles.target}
         >
-          {innerWidth > 0 && (
-            <Svg width={width} height={PLOT_HEIGHT} style={styles.drawing}>
-              {gridValues.map((value) => (
-                <Line
-                  key={value}
-                  x1={getX(0)}
-                  x2={getX(1)}
-                  y1={getY(value)}
-                  y2={getY(value)}
-                  stroke={colors.divider}
-                />
-              ))}
-              {renderMarks({ getX, getY })}
-            </Svg>
-          )}
+          <Svg
+            width="100%"
+            height={PLOT_HEIGHT}
+            viewBox={`0 0 ${width} ${PLOT_HEIGHT}`}
+            preserveAspectRatio="none"
+          >
+            {gridValues.map((value) => (
+              <Line
+                key={value}
+                x1={getX(0)}
+                x2={getX(1)}
+                y1={getY(value)}
+                y2={getY(value)}
+                stroke={colors.divider}
+              />
+            ))}
+            {renderMarks({ getX, getY })}
+          </Svg>
         </View>
         <View style={styles.positionAxis}>
           <AxisLabels labels={axisLabels} alignment={axisAlignment} />
@@ -108,5 +113,4 @@ const styles = StyleSheet.create({
   positionAxis: { paddingHorizontal: PLOT_INSET },
   // `locationX` is relative to the touched view, so the marks must not receive touches.
   target: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
-  drawing: { position: 'absolute' },
 });
