@@ -130,6 +130,13 @@ describe('access', () => {
     expect(app.getPathname()).toBe('/paywall');
   });
 
+  test('Insights is still shown after a visit to another tab', async () => {
+    await openInsights([]);
+    await press('Home', 'tab');
+    await press('Progress', 'tab');
+    expect(screen.getByRole('tab', { name: 'Insights' })).toBeSelected();
+  });
+
   test('the next milestone on Home opens Milestones after Insights was shown', async () => {
     await openInsights([]);
     await press('Home', 'tab');

@@ -8,6 +8,11 @@ async function selectContactWithFourUrges(page) {
   await press(page, 'M', 'radio');
 }
 
+async function skipTwoWeeks(page) {
+  await getVisibleText(page, /^Urges peak around/).waitFor();
+  await page.clock.fastForward(14 * 24 * 60 * 60 * 1000);
+}
+
 function scrollToText(page, text: RegExp) {
   return getVisibleText(page, text).evaluate((element) => {
     element.style.scrollMarginTop = '56px';
@@ -55,11 +60,26 @@ export const states: ScreenState[] = [
     name: 'insights-quiet-range',
     url: INSIGHTS_URL,
     async prepare(page) {
-      await getVisibleText(page, /^Urges peak around/).waitFor();
-      await page.clock.fastForward(14 * 24 * 60 * 60 * 1000);
+      await skipTwoWeeks(page);
       await press(page, '7 days', 'radio');
     },
     expectedText: 'You logged 0 urges',
+  },
+  {
+    name: 'insights-gap',
+    url: INSIGHTS_URL,
+    async prepare(page) {
+      await skipTwoWeeks(page);
+      await press(page, 'Home', 'tab');
+      await press(page, 'Log urge');
+      await press(page, 'Memory', 'radio');
+      await press(page, '9', 'radio');
+      await press(page, 'Save urge');
+      await press(page, 'Progress', 'tab');
+      await press(page, '30 days', 'radio');
+      await scrollToText(page, /^Strength rose/);
+    },
+    expectedText: 'The line pauses',
   },
   {
     name: 'insights-locked',
