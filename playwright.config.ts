@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { execSync } from 'node:child_process';
+
+import { findChromium } from './e2e/findChromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
-const executablePath =
-  process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
 
 export default defineConfig({
   fullyParallel: true,
@@ -18,7 +17,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/New_York',
     actionTimeout: 15_000,
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
