@@ -30,3 +30,12 @@ test('a reset can be undone from its confirmation', async ({ page }) => {
   await expect(getVisibleText(page, 'Reset undone')).toBeVisible();
   await expect(page.getByRole('timer')).toHaveAccessibleName(/^23 days/);
 });
+
+test('a failed save scrolls the first invalid field into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/first-contact?scenario=fresh');
+  await fillField(page, 'Why are you stepping away?', 'Enough.');
+  await expect(page.getByText('Nickname', { exact: true })).not.toBeInViewport();
+  await press(page, 'Start counting');
+  await expect(page.getByText('Enter a nickname.')).toBeInViewport();
+});

@@ -1,6 +1,3 @@
-// Loads the setup file's mock before expo-router's testing library replaces it.
-import 'react-native-reanimated';
-
 import { buildContact, buildUrge, getTimestampDaysAgo, NOW } from '../support/builders';
 import {
   advanceTime,

@@ -1,4 +1,12 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -6,6 +14,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ScrollViewportContext } from './useScrollViewport';
 
 export function ErrorText({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
@@ -26,13 +35,21 @@ interface FieldProps {
   hint?: string;
   error?: string;
   children: ReactNode;
-  ref?: Ref<View>;
+  ref?: RefObject<View | null>;
 }
 
-/** The label, hint and inline error around a form control. */
+/** The label, hint and inline error around a form control. A new error scrolls it into view. */
 export function Field({ label, accessory, hint, error, children, ref }: FieldProps): ReactElement {
+  const { revealView } = use(ScrollViewportContext);
+  const ownRef = useRef<View>(null);
+  const fieldRef = ref ?? ownRef;
+  const revealField = useEffectEvent(() => revealView(fieldRef.current));
+  useEffect(() => {
+    if (error) revealField();
+  }, [error]);
+
   return (
-    <View ref={ref} style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <View style={styles.labelLine}>
         <AppText variant="bodyBold" style={styles.label}>
           {label}

@@ -1,12 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { formStrings } from '@/constants/strings/forms';
 import type { FormControls } from '@/hooks/useForm';
 
 import { Button } from './Button';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardGuard } from './DiscardGuard';
 import { ErrorText } from './Field';
 import { Header } from './Header';
 import { Screen } from './Screen';
@@ -28,10 +25,6 @@ export function FormScreen({
   headerAccessory,
   children,
 }: FormScreenProps): ReactElement {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
-
   return (
     <Screen
       header={
@@ -47,14 +40,7 @@ export function FormScreen({
       }
     >
       {children}
-      {blockedAction && (
-        <ConfirmSheet
-          {...formStrings.discard}
-          isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(undefined)}
-        />
-      )}
+      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

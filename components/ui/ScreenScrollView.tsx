@@ -1,14 +1,4 @@
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
   ScrollView,
@@ -18,23 +8,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { BAR_OVERLAP, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+
+import { ScrollViewportContext, useScrollViewport } from './useScrollViewport';
 
 /** How far the scrolling area extends beneath the header and beneath the tab bar. */
 export const ScreenOverlapContext = createContext({ top: 0, bottom: 0 });
-
-interface ScrollViewport {
-  /** Height that the header, the footer and the keyboard leave visible. */
-  height: number;
-  setFocusedField: (field: View | null) => void;
-}
-
-const UNMEASURED_HEIGHT = 600;
-
-export const ScrollViewportContext = createContext<ScrollViewport>({
-  height: UNMEASURED_HEIGHT,
-  setFocusedField: () => undefined,
-});
 
 function useContentPadding(): ViewStyle {
   const { top, bottom } = use(ScreenOverlapContext);
@@ -50,33 +29,13 @@ export function ScreenScrollView({ children }: { children: ReactNode }): ReactEl
   const contentPadding = useContentPadding();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const scrollOffset = useRef(0);
-  const [focusedField, setFocusedField] = useState<View | null>(null);
-  const [height, setHeight] = useState(UNMEASURED_HEIGHT);
-
-  const revealFocusedField = useCallback(() => {
-    if (!contentRef.current) return;
-    focusedField?.measureLayout(contentRef.current, (_left, top, _width, fieldHeight) => {
-      const minOffset = top + fieldHeight + SPACING.sm - height;
-      if (minOffset > scrollOffset.current) scrollRef.current?.scrollTo({ y: minOffset });
-    });
-  }, [focusedField, height]);
-  useEffect(revealFocusedField, [revealFocusedField]);
-
-  const viewport = useMemo(() => ({ height: height - BAR_OVERLAP, setFocusedField }), [height]);
-
+  const { viewport, scrollViewProps } = useScrollViewport(scrollRef, contentRef);
   return (
     <ScrollView
+      {...scrollViewProps}
       ref={scrollRef}
       tabIndex={0}
-
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={64}
-      onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
-      onLayout={(event) =>
-        event.nativeEvent.layout.height > 0 && setHeight(event.nativeEvent.layout.height)
-      }
-      onContentSizeChange={revealFocusedField}
       contentContainerStyle={styles.fill}
     >
       <View
@@ -98,6 +57,7 @@ export function ScreenList<Item>({
   const contentPadding = useContentPadding();
   return (
     <FlatList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       initialNumToRender={10}

@@ -36,12 +36,14 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         style={[styles.input, { color: colors.text }]}
       />
       {value !== '' && (
-        <IconButton
-          icon="close-circle"
-          color="textMuted"
-          label={commonStrings.clearSearch}
-          onPress={() => onChange('')}
-        />
+        <View style={styles.clear}>
+          <IconButton
+            icon="close-circle"
+            color="textMuted"
+            label={commonStrings.clearSearch}
+            onPress={() => onChange('')}
+          />
+        </View>
       )}
     </View>
   );
@@ -55,12 +57,13 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   icon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: 44,
-    paddingRight: SPACING.sm,
+    paddingRight: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.button,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,

@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Field } from './Field';
-import { ScrollViewportContext } from './ScreenScrollView';
+import { ScrollViewportContext } from './useScrollViewport';
 
 interface TextFieldProps extends Pick<
   TextInputProps,
@@ -48,7 +48,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       color={showsCount && value.length > maxLength ? 'error' : 'textMuted'}
       isTabular
     >
-      {showsCount ? `${value.length} / ${maxLength}` : formStrings.optional}
+      {showsCount ? formStrings.characterCount(value.length, maxLength) : formStrings.optional}
     </AppText>
   );
   // A multiline input never outgrows the viewport, so its own scrolling keeps the caret visible.

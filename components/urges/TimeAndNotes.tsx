@@ -1,13 +1,12 @@
-import { use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LogTimeField } from '@/components/logs/LogTimeField';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { ScrollViewportContext } from '@/components/ui/ScreenScrollView';
+import { ScrollViewportContext } from '@/components/ui/useScrollViewport';
 import { TextField } from '@/components/ui/TextField';
-import { DURATION_MS } from '@/constants/motion';
 import { formStrings } from '@/constants/strings/forms';
 import { urgeStrings } from '@/constants/strings/urges';
 import { SPACING } from '@/constants/theme';
@@ -32,8 +31,8 @@ export function TimeAndNotes({ time, triggerNote, actionNote }: TimeAndNotesProp
   const formatter = useFormatter();
   const startOfToday = useStartOfToday();
   const isCompact = useIsCompactLayout();
-  const { setFocusedField } = use(ScrollViewportContext);
-  const scrollTargetRef = useRef<View>(null);
+  const { revealView } = use(ScrollViewportContext);
+  const fieldsRef = useRef<View>(null);
   const [state, setState] = useState<'collapsed' | 'initiallyExpanded' | 'expanded'>(
     triggerNote.value || actionNote.value ? 'initiallyExpanded' : 'collapsed',
   );
@@ -41,13 +40,11 @@ export function TimeAndNotes({ time, triggerNote, actionNote }: TimeAndNotesProp
   if (!isExpanded && [time, triggerNote, actionNote].some(({ error }) => error))
     setState('expanded');
 
-  // The fields open below the visible area. Clearing the target stops later layouts scrolling to it.
+  // The fields open below the visible area.
+  const revealFields = useEffectEvent(() => revealView(fieldsRef.current));
   useEffect(() => {
-    if (state !== 'expanded') return;
-    setFocusedField(scrollTargetRef.current);
-    const timer = setTimeout(() => setFocusedField(null), DURATION_MS.card);
-    return () => clearTimeout(timer);
-  }, [state, setFocusedField]);
+    if (state === 'expanded') revealFields();
+  }, [state]);
 
   const timeLabel = isDateTimePreset(time.value)
     ? formStrings.presets[time.value]
@@ -74,15 +71,8 @@ export function TimeAndNotes({ time, triggerNote, actionNote }: TimeAndNotesProp
         }
       />
       {isExpanded && (
-        <View
-          ref={isCompact ? undefined : scrollTargetRef}
-          collapsable={false}
-          style={styles.fields}
-        >
-          {/* All three fields do not fit a compact window, so only the first is scrolled to. */}
-          <View ref={isCompact ? scrollTargetRef : undefined} collapsable={false}>
-            <LogTimeField {...time} />
-          </View>
+        <View ref={fieldsRef} collapsable={false} style={styles.fields}>
+          <LogTimeField {...time} />
           <TextField
             label={strings.triggerNote}
             placeholder={strings.triggerNotePlaceholder}

@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { ErrorText } from '@/components/ui/Field';
-import { ScrollViewportContext } from '@/components/ui/ScreenScrollView';
 import { TextField } from '@/components/ui/TextField';
 import { contactStrings } from '@/constants/strings/contacts';
 import { whyILeftStrings } from '@/constants/strings/whyILeft';
@@ -12,9 +11,6 @@ import { useForm } from '@/hooks/useForm';
 import { useStores } from '@/hooks/useStores';
 import { NOTE_MAX_LENGTH } from '@/lib/schemas/fields';
 import { reasonInputSchema } from '@/lib/schemas/reason';
-
-/** A list does not scroll to its fields, so this one stays short enough to clear the keyboard. */
-const FIELD_VIEWPORT = { height: 180, setFocusedField: () => undefined };
 
 /** Asks for a missing reason. Once it is stored, the parent shows the reason instead. */
 export function ReasonForm({ contactId }: { contactId: string }): ReactElement {
@@ -29,16 +25,14 @@ export function ReasonForm({ contactId }: { contactId: string }): ReactElement {
 
   return (
     <Card>
-      <ScrollViewportContext value={FIELD_VIEWPORT}>
-        <TextField
-          label={contactStrings.form.reason}
-          placeholder={contactStrings.form.reasonPlaceholder}
-          hint={whyILeftStrings.reasonHint}
-          maxLength={NOTE_MAX_LENGTH}
-          lineCount={3}
-          {...reasonField}
-        />
-      </ScrollViewportContext>
+      <TextField
+        label={contactStrings.form.reason}
+        placeholder={contactStrings.form.reasonPlaceholder}
+        hint={whyILeftStrings.reasonHint}
+        maxLength={NOTE_MAX_LENGTH}
+        lineCount={3}
+        {...reasonField}
+      />
       {form.submitError && !reasonField.error && <ErrorText message={form.submitError} />}
       <Button
         label={whyILeftStrings.saveReason}

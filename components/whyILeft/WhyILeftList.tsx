@@ -30,7 +30,6 @@ export function WhyILeftList({ contact }: { contact: ContactRecord }): ReactElem
 
   return (
     <ScreenList
-      tabIndex={0}
       data={redFlags}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -1,8 +1,12 @@
+const formatNumber = (value: number): string => value.toLocaleString('en-US');
+
 export const formStrings = {
+  characterCount: (count: number, limit: number) =>
+    `${formatNumber(count)} / ${formatNumber(limit)}`,
   optional: 'Optional',
-  invalidSummary: 'Not saved yet. Check the marked field above.',
+  invalidSummary: 'Not saved yet. Check the marked field.',
   tooLong: (label: string, limit: number) =>
-    `${label} can have up to ${limit.toLocaleString('en-US')} characters.`,
+    `${label} can have up to ${formatNumber(limit)} characters.`,
   inFuture: (label: string) => `${label} can’t be in the future.`,
   discard: {
     title: 'Discard your changes?',
