@@ -54,7 +54,7 @@ export function createContactStore(database: Database, settings: SettingsStore):
   database.onClear(() => store.setState({ contacts: [] }));
 
   const getKey = (contactId: string): string =>
-    getDocumentKey(database, `${KEY_PREFIX}:${contactId}`);
+    getDocumentKey(database, `${KEY_PREFIX}:${encodeURIComponent(contactId)}`);
   const findContact = (contactId: string): ContactRecord | undefined =>
     store.getState().contacts.find(({ id }) => id === contactId);
   const getOtherContacts = (contactId: string): ContactRecord[] =>

@@ -177,3 +177,10 @@ describe('after a read error', () => {
     expect(stores.urges.getState().records).toHaveLength(51);
   });
 });
+
+test('a contact whose id resembles a fallback key survives a restart', async () => {
+  const stores = await launchStores(
+    await createServices({ contacts: [buildContact({ id: 'j:alt' })] }),
+  );
+  expect(stores.contacts.getState().contacts.map(({ id }) => id)).toEqual(['j:alt']);
+});

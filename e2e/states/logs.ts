@@ -95,7 +95,7 @@ export const states: ScreenState[] = [
     name: 'red-flag-long-text',
     url: '/red-flags/new?scenario=free',
     prepare: fillLongRedFlag,
-    expectedText: '2000 / 2000',
+    expectedText: '2,000 / 2,000',
   },
   {
     name: 'red-flag-edit',
