@@ -1,7 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
-
 import { AppRoot } from '@/AppRoot';
 import type { Services } from '@/services/services';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { createDevServices } from './createDevServices';
 import { DevFrame } from './DevFrame';

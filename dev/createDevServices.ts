@@ -1,9 +1,8 @@
-import { Platform } from 'react-native';
-
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import type { Services } from '@/services/services';
 import { createDatabase } from '@/storage/database';
 import { createSettingsStore } from '@/store/settingsStore';
+import { Platform } from 'react-native';
 
 import { createAuthenticatorFake } from './authenticator.fake';
 import { createBillingFake } from './billing.fake';

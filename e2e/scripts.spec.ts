@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import content from '../assets/content/scripts.json';
 import { fillField, getVisibleText, openApp, press, test } from './support';
+import content from '../assets/content/scripts.json';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 

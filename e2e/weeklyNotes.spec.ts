@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { getVisibleText, openApp, press, test } from './support';
 import content from '../assets/content/weeklyNotes.json';
 import { weeklyNoteStrings } from '../constants/strings/weeklyNotes';
-import { getVisibleText, openApp, press, test } from './support';
 
 const EXPECTED_HEADINGS = {
   breathing: 'Breathing reset',

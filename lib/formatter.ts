@@ -81,7 +81,8 @@ export function createFormatter(locale: LocaleSettings): Formatter {
     formatTimeOfDay(hour, minute = 0) {
       const showsMinute = minute !== 0 || locale.uses24HourClock === true;
       const options = showsMinute ? { ...hourOptions, minute: '2-digit' as const } : hourOptions;
-      return formatWallClock(Date.UTC(2024, 0, 1, hour, minute), options);
+      // A no-break space keeps the hour and its day period on one line.
+      return formatWallClock(Date.UTC(2024, 0, 1, hour, minute), options).replace(' ', '\u00A0');
     },
     formatPrice: (amount, currency) =>
       new Intl.NumberFormat(locale.languageTag, { style: 'currency', currency }).format(amount),

@@ -1,10 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { CollectionGate } from '@/components/ui/CollectionGate';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { CollectionScreenGate } from '@/components/ui/CollectionScreenGate';
 import { focusWindowStrings } from '@/constants/strings/focusWindows';
 import { useStores } from '@/hooks/useStores';
 
@@ -12,12 +9,10 @@ import { FocusWindowForm } from './FocusWindowForm';
 
 export function EditFocusWindowScreen({ id }: { id: string }): ReactElement {
   const { focusWindows } = useStores();
-  const isLoaded = useStore(focusWindows, (state) => state.status === 'ready');
-  if (isLoaded) return <StoredWindowForm id={id} />;
   return (
-    <Screen header={<Header title={focusWindowStrings.form.editTitle} />}>
-      <CollectionGate store={focusWindows}>{null}</CollectionGate>
-    </Screen>
+    <CollectionScreenGate store={focusWindows} title={focusWindowStrings.form.editTitle}>
+      <StoredWindowForm id={id} />
+    </CollectionScreenGate>
   );
 }
 

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FormScreen } from '@/components/ui/FormScreen';
+import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
@@ -11,9 +10,7 @@ import { focusWindowStrings } from '@/constants/strings/focusWindows';
 import { SPACING } from '@/constants/theme';
 import { useForm } from '@/hooks/useForm';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useHaptics } from '@/hooks/useHaptics';
 import { useRecordId } from '@/hooks/useRecordId';
-import { useRunAction } from '@/hooks/useRunAction';
 import { useStores } from '@/hooks/useStores';
 import { formatSchedule } from '@/lib/focusScheduleText';
 import { getTimesAroundHour, ISO_WEEKDAYS } from '@/lib/focusWindows';
@@ -51,10 +48,7 @@ interface FocusWindowFormProps {
 export function FocusWindowForm({ focusWindow, peakHour }: FocusWindowFormProps): ReactElement {
   const { focusWindows } = useStores();
   const formatter = useFormatter();
-  const playHaptic = useHaptics();
-  const runAction = useRunAction();
   const id = useRecordId(focusWindow?.id);
-  const [isDeleted, setIsDeleted] = useState(false);
   const form = useForm({
     initialValues: focusWindow ?? buildNewWindow(id, peakHour),
     getSchema: () => focusWindowSchema,
@@ -64,22 +58,14 @@ export function FocusWindowForm({ focusWindow, peakHour }: FocusWindowFormProps)
   const { weekdays, start, end } = form.values;
   const hasSchedule = weekdays.length > 0 && start !== end;
 
-  // Leaving from an effect lets `FormScreen` drop its discard question first.
-  useEffect(() => {
-    if (isDeleted) navigateToList();
-  }, [isDeleted]);
-
-  async function deleteWindow(storedWindow: FocusWindow): Promise<void> {
-    playHaptic('warning');
-    const toast = { message: strings.deleted, onUndo: () => focusWindows.save(storedWindow) };
-    if (await runAction(() => focusWindows.remove(storedWindow), toast)) setIsDeleted(true);
-  }
-
   return (
-    <FormScreen
+    <RecordFormScreen
+      store={focusWindows}
+      record={focusWindow}
+      deleteStrings={strings}
       title={focusWindow ? strings.editTitle : strings.newTitle}
       submitLabel={strings.submit}
-      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleted }}
+      form={form}
     >
       <Card style={{ gap: SPACING.lg }}>
         <TextField
@@ -104,15 +90,6 @@ export function FocusWindowForm({ focusWindow, peakHour }: FocusWindowFormProps)
         />
         {focusWindow && <SwitchRow title={strings.enabled} {...form.getFieldProps('enabled')} />}
       </RowGroup>
-      {focusWindow && (
-        <Button
-          label={strings.delete}
-          icon="trash-outline"
-          variant="text"
-          tone="error"
-          onPress={() => deleteWindow(focusWindow)}
-        />
-      )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

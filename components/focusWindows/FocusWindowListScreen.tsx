@@ -10,7 +10,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Header } from '@/components/ui/Header';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenList } from '@/components/ui/ScreenScrollView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { focusWindowStrings } from '@/constants/strings/focusWindows';
 import { SPACING } from '@/constants/theme';
 import { useStores } from '@/hooks/useStores';

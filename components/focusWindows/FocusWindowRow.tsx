@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
-import { SwitchIndicator } from '@/components/ui/SwitchRow';
+import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import { focusWindowStrings } from '@/constants/strings/focusWindows';
 import { SPACING } from '@/constants/theme';

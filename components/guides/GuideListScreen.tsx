@@ -5,7 +5,7 @@ import { TabScreen } from '@/components/shell/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { ScreenList } from '@/components/ui/ScreenScrollView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { guideStrings } from '@/constants/strings/guides';

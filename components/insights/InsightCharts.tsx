@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { insightStrings } from '@/constants/strings/insights';
@@ -21,7 +21,10 @@ interface InsightChartsProps {
   today: number;
 }
 
-export function InsightCharts({ insights, today }: InsightChartsProps): ReactElement {
+export const InsightCharts = memo(function InsightCharts({
+  insights,
+  today,
+}: InsightChartsProps): ReactElement {
   const { formatTimeOfDay } = useFormatter();
   const isCompact = useIsCompactLayout();
   const [peakHour = 0] = getPeakKeys(insights.hours);
@@ -49,7 +52,7 @@ export function InsightCharts({ insights, today }: InsightChartsProps): ReactEle
       <SecondaryCharts insights={insights} />
     </>
   );
-}
+});
 
 /** These start below the fold, so they render after the first frame. */
 function SecondaryCharts({ insights }: { insights: Insights }): ReactElement | null {

@@ -1,25 +1,8 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import type { ReactElement, ReactNode } from 'react';
 
-import { CollectionGate } from '@/components/ui/CollectionGate';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { CollectionScreenGate } from '@/components/ui/CollectionScreenGate';
 import { useStores } from '@/hooks/useStores';
 
-/** Renders the screen in `children` once the journal has loaded, and a screen of `title` until then. */
-export function JournalGate({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
-  const { journal } = useStores();
-  const isReady = useStore(journal, ({ status }) => status === 'ready');
-  if (isReady) return children;
-  return (
-    <Screen header={<Header title={title} />}>
-      <CollectionGate store={journal}>{null}</CollectionGate>
-    </Screen>
-  );
+export function JournalGate(props: { title: string; children: ReactNode }): ReactElement {
+  return <CollectionScreenGate store={useStores().journal} {...props} />;
 }

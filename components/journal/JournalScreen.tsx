@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenList } from '@/components/ui/ScreenScrollView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { journalStrings } from '@/constants/strings/journal';
@@ -62,7 +62,7 @@ export function JournalScreen(): ReactElement {
     >
       <ScreenList
         data={matches}
-        initialNumToRender={6}
+        initialNumToRender={4}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <EntryCard entry={item} />}
         ListHeaderComponent={listHeader}

@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { ReadOnlyNotice } from '@/components/contacts/ReadOnlyNotice';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { CollectionGate } from '@/components/ui/CollectionGate';
+import { CollectionScreenGate } from '@/components/ui/CollectionScreenGate';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useIsContactWritable, useSelectedContact } from '@/hooks/useContacts';
@@ -22,12 +21,10 @@ interface LogEntryScreenProps<T extends LogEntry> {
 
 /** Opens the route's entry of the selected contact in `Form`, or in `Details` when read-only. */
 export function LogEntryScreen<T extends LogEntry>(props: LogEntryScreenProps<T>): ReactElement {
-  const isLoaded = useStore(props.store, (state) => state.status === 'ready');
-  if (isLoaded) return <LoadedEntryScreen {...props} />;
   return (
-    <Screen header={<Header title={props.title} />}>
-      <CollectionGate store={props.store}>{null}</CollectionGate>
-    </Screen>
+    <CollectionScreenGate store={props.store} title={props.title}>
+      <LoadedEntryScreen {...props} />
+    </CollectionScreenGate>
   );
 }
 

@@ -1,10 +1,10 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OptionalContactSwitcher } from '@/components/contacts/ContactSwitcher';
 import { ReadOnlyNotice } from '@/components/contacts/ReadOnlyNotice';
 import { RowGroupItem } from '@/components/ui/RowGroup';
-import { ScreenList } from '@/components/ui/ScreenScrollView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -18,6 +18,8 @@ interface LogListProps<T extends LogEntry> {
   /** Newest first. */
   entries: T[];
   Row: ComponentType<{ entry: T }>;
+  /** How many entries fill the screen. */
+  initialRowCount: number;
   emptyState: ReactElement;
   /** Shown above the entries, and scrolls with them. */
   children: ReactNode;
@@ -25,7 +27,7 @@ interface LogListProps<T extends LogEntry> {
 
 /** A virtualized list in which consecutive entries of one recorded local date share a card. */
 export function LogList<T extends LogEntry>(props: LogListProps<T>): ReactElement {
-  const { contact, entries, Row, emptyState, children } = props;
+  const { contact, entries, Row, initialRowCount, emptyState, children } = props;
 
   function renderEntry({ item, index }: { item: T; index: number }): ReactElement {
     const isFirst = !isSameLocalDate(item, entries[index - 1]);
@@ -43,6 +45,7 @@ export function LogList<T extends LogEntry>(props: LogListProps<T>): ReactElemen
     <ScreenList
       data={entries}
       renderItem={renderEntry}
+      initialNumToRender={initialRowCount}
       ListEmptyComponent={emptyState}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -61,10 +64,10 @@ function isSameLocalDate(entry: LogEntry, neighbor: LogEntry | undefined): boole
   );
 }
 
-function DayHeading({ timestamp }: { timestamp: Timestamp }): ReactElement {
+const DayHeading = memo(function DayHeading({ timestamp }: { timestamp: Timestamp }): ReactElement {
   const title = useFormatter().formatDayHeading(timestamp, useStartOfToday());
   return <SectionHeading title={title} style={styles.dayHeading} />;
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { OptionalContactSwitcher } from '@/components/contacts/ContactSwitcher';
 import { NoContactState } from '@/components/contacts/NoContactState';
@@ -12,20 +12,11 @@ import { milestoneStrings } from '@/constants/strings/milestones';
 import { useSelectedContact } from '@/hooks/useContacts';
 
 const VIEWS = ['milestones', 'insights'] as const;
-type ProgressView = (typeof VIEWS)[number];
-
-/** Follows the `view` parameter. A press on the tab clears it, which keeps the last view. */
-function useProgressView(): ProgressView {
-  const params = useLocalSearchParams<{ view?: string }>();
-  const [lastView, setLastView] = useState<ProgressView>('milestones');
-  const view = VIEWS.find((candidate) => candidate === params.view) ?? lastView;
-  if (view !== lastView) setLastView(view);
-  return view;
-}
 
 export function ProgressScreen(): ReactElement {
   const contact = useSelectedContact();
-  const view = useProgressView();
+  const params = useLocalSearchParams<{ view?: string }>();
+  const view = VIEWS.find((candidate) => candidate === params.view) ?? 'milestones';
 
   if (!contact) {
     return (

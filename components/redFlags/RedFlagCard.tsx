@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import type { RedFlag } from '@/lib/schemas/redFlag';
@@ -6,7 +6,7 @@ import type { RedFlag } from '@/lib/schemas/redFlag';
 import { getRedFlagLabel, RedFlagContent } from './RedFlagContent';
 
 /** A red flag with its whole description. */
-export function RedFlagCard({
+export const RedFlagCard = memo(function RedFlagCard({
   redFlag,
   timeLabel,
 }: {
@@ -18,4 +18,4 @@ export function RedFlagCard({
       <RedFlagContent redFlag={redFlag} timeLabel={timeLabel} />
     </Card>
   );
-}
+});

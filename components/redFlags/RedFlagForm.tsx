@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { LogFormScreen } from '@/components/logs/LogFormScreen';
 import { LogTimeField } from '@/components/logs/LogTimeField';
 import { SafetyButton } from '@/components/safety/SafetyButton';
 import { Card } from '@/components/ui/Card';
 import { IntensityTiles } from '@/components/ui/IntensityTiles';
+import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
 import { TextField } from '@/components/ui/TextField';
+import { logStrings } from '@/constants/strings/logs';
 import { redFlagStrings } from '@/constants/strings/redFlags';
 import { SPACING } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
@@ -57,10 +58,12 @@ export function RedFlagForm({
   });
 
   return (
-    <LogFormScreen
+    <RecordFormScreen
       store={redFlags}
-      entry={entry}
-      strings={redFlagStrings}
+      record={entry}
+      title={entry ? strings.editTitle : redFlagStrings.add}
+      submitLabel={entry ? logStrings.submitEdit : strings.submit}
+      deleteStrings={strings}
       form={form}
       headerAccessory={<SafetyButton />}
     >
@@ -84,6 +87,6 @@ export function RedFlagForm({
         <LogTimeField {...form.getFieldProps('occurredAt')} />
       </Card>
       {entry && <RedFlagHistory redFlag={entry} />}
-    </LogFormScreen>
+    </RecordFormScreen>
   );
 }

@@ -48,7 +48,13 @@ export function RedFlagList({ contact }: { contact: ContactRecord }): ReactEleme
     );
 
   return (
-    <LogList contact={contact} entries={matches} Row={RedFlagRow} emptyState={emptyState}>
+    <LogList
+      contact={contact}
+      entries={matches}
+      Row={RedFlagRow}
+      initialRowCount={4}
+      emptyState={emptyState}
+    >
       {redFlags.length > 0 && <RedFlagFilters filter={filter} onChange={setFilter} />}
       {matchSummary && <Footnote text={matchSummary} />}
     </LogList>

@@ -8,7 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenList } from '@/components/ui/ScreenScrollView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { commonStrings } from '@/constants/strings/common';
 import { reflectionStrings } from '@/constants/strings/reflection';
 import { SPACING } from '@/constants/theme';

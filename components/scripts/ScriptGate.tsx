@@ -3,9 +3,7 @@ import { useStore } from 'zustand';
 
 import { PremiumGate } from '@/components/premium/PremiumGate';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { CollectionGate } from '@/components/ui/CollectionGate';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { CollectionScreenGate } from '@/components/ui/CollectionScreenGate';
 import { scriptStrings } from '@/constants/strings/scripts';
 import { useStores } from '@/hooks/useStores';
 import type { Script } from '@/lib/schemas/script';
@@ -19,7 +17,7 @@ interface ScriptGateProps {
 /** Renders `children` once the built-in or stored script is found and the tier allows it. */
 export function ScriptGate({ scriptId, children }: ScriptGateProps): ReactNode {
   const { scripts } = useStores();
-  const { status, records } = useStore(scripts);
+  const { records } = useStore(scripts);
 
   const builtInScript = findBuiltInScript(scriptId);
   if (builtInScript?.premium) {
@@ -27,14 +25,14 @@ export function ScriptGate({ scriptId, children }: ScriptGateProps): ReactNode {
   }
   if (builtInScript) return children(builtInScript);
 
-  if (status !== 'ready') {
-    return (
-      <Screen header={<Header title={scriptStrings.title} />}>
-        <CollectionGate store={scripts}>{null}</CollectionGate>
-      </Screen>
-    );
-  }
   const ownScript = records.find(({ id }) => id === scriptId);
-  if (!ownScript) return <NotFoundScreen />;
-  return <PremiumGate feature="customScripts">{children(ownScript)}</PremiumGate>;
+  return (
+    <CollectionScreenGate store={scripts} title={scriptStrings.title}>
+      {ownScript ? (
+        <PremiumGate feature="customScripts">{children(ownScript)}</PremiumGate>
+      ) : (
+        <NotFoundScreen />
+      )}
+    </CollectionScreenGate>
+  );
 }

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { CollectionGate } from '@/components/ui/CollectionGate';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenList } from '@/components/ui/ScreenScrollView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { scriptStrings } from '@/constants/strings/scripts';
 import { SPACING } from '@/constants/theme';

@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-label={commonStrings.tabs[name]}
               aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, undefined, { merge: true })}
               style={styles.tab}
             >
               <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />

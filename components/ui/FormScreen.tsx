@@ -8,7 +8,7 @@ import { ErrorText } from './Field';
 import { Header } from './Header';
 import { Screen } from './Screen';
 
-interface FormScreenProps {
+export interface FormScreenProps {
   title: string;
   submitLabel: string;
   form: FormControls;

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_OVERLAP, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { ScreenOverlapContext, ScreenScrollView } from './ScreenScrollView';
+import { ScreenOverlapContext } from './screenPadding';
+import { ScreenScrollView } from './ScreenScrollView';
 import { ToastOutlet } from './ToastOutlet';
 
 export interface ScreenProps {

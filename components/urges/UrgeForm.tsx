@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { LogFormScreen } from '@/components/logs/LogFormScreen';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IntensityTiles } from '@/components/ui/IntensityTiles';
+import { RecordFormScreen } from '@/components/ui/RecordFormScreen';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { logStrings } from '@/constants/strings/logs';
 import { urgeStrings } from '@/constants/strings/urges';
 import { SPACING } from '@/constants/theme';
 import { useForm } from '@/hooks/useForm';
@@ -54,7 +55,14 @@ export function UrgeForm({ contact, urge, onSaved }: UrgeFormProps): ReactElemen
   const actionField = form.getFieldProps('action');
 
   return (
-    <LogFormScreen store={urges} entry={urge} strings={urgeStrings} form={form}>
+    <RecordFormScreen
+      store={urges}
+      record={urge}
+      title={urge ? strings.editTitle : urgeStrings.add}
+      submitLabel={urge ? logStrings.submitEdit : strings.submit}
+      deleteStrings={strings}
+      form={form}
+    >
       {!urge && <UrgeShortcuts />}
       <Card style={{ padding: SPACING.md }}>
         <ChipGroup
@@ -87,6 +95,6 @@ export function UrgeForm({ contact, urge, onSaved }: UrgeFormProps): ReactElemen
           actionNote={form.getFieldProps('actionNote')}
         />
       </RowGroup>
-    </LogFormScreen>
+    </RecordFormScreen>
   );
 }

@@ -25,6 +25,7 @@ export function UrgeList({ contact }: { contact: ContactRecord }): ReactElement 
       contact={contact}
       entries={urges}
       Row={UrgeRow}
+      initialRowCount={7}
       emptyState={
         <EmptyState
           icon="pulse"

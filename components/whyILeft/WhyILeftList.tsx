@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { NoRedFlagsState } from '@/components/redFlags/NoRedFlagsState';
 import { RedFlagCard } from '@/components/redFlags/RedFlagCard';
 import { Button } from '@/components/ui/Button';
-import { ScreenList } from '@/components/ui/ScreenScrollView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { redFlagStrings } from '@/constants/strings/redFlags';
 import { whyILeftStrings } from '@/constants/strings/whyILeft';
@@ -31,6 +31,7 @@ export function WhyILeftList({ contact }: { contact: ContactRecord }): ReactElem
   return (
     <ScreenList
       data={redFlags}
+      initialNumToRender={5}
       ListHeaderComponent={
         <View style={styles.header}>
           {contact.reason && <ReasonCard reason={contact.reason} />}

@@ -1,9 +1,8 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import type { ReactElement } from 'react';
-
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { DateTimePickerProps } from '@/services/dateTimePicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import type { ReactElement } from 'react';
 
 /** Stands in for the system picker with the browser's own input. */
 export function BrowserDateTimePicker({

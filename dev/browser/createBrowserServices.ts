@@ -1,9 +1,9 @@
+import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createAuthenticatorFake } from '@/dev/authenticator.fake';
 import { createBillingFake } from '@/dev/billing.fake';
 import { createRemindersFake } from '@/dev/reminders.fake';
-import type { Services } from '@/services/services';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';

@@ -1,7 +1,8 @@
-import type { DevOptions } from '@/dev/devOptions';
 import { createContact, resetCounter } from '@/lib/contactChanges';
 import type { ContactRecord } from '@/lib/schemas/contact';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from '@/lib/time';
+
+import type { DevOptions } from '@/dev/devOptions';
 
 import {
   buildSampleJournal,

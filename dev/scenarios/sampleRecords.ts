@@ -1,10 +1,9 @@
-import { setHours } from 'date-fns/setHours';
-import { setMinutes } from 'date-fns/setMinutes';
-
 import type { JournalEntry } from '@/lib/schemas/journalEntry';
 import type { RedFlag } from '@/lib/schemas/redFlag';
 import type { Urge } from '@/lib/schemas/urge';
 import { DAY_MS, toTimestamp, type Timestamp } from '@/lib/time';
+import { setHours } from 'date-fns/setHours';
+import { setMinutes } from 'date-fns/setMinutes';
 
 export interface SampleOptions {
   contactId: string;

@@ -36,7 +36,7 @@ export function createRequiredTextSchema(
     v.string(),
     v.trim(),
     v.nonEmpty(emptyMessage),
-    v.maxLength(maxLength, formStrings.tooLong(label, maxLength)),
+    v.maxLength(maxLength, () => formStrings.tooLong(label, maxLength)),
   );
 }
 
@@ -49,7 +49,7 @@ export function createOptionalTextSchema(
     v.pipe(
       v.nullable(v.string(), ''),
       v.trim(),
-      v.maxLength(maxLength, formStrings.tooLong(label, maxLength)),
+      v.maxLength(maxLength, () => formStrings.tooLong(label, maxLength)),
       v.transform((text) => text || undefined),
     ),
   );

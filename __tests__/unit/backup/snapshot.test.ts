@@ -1,5 +1,5 @@
-import { acknowledgeDamage } from '@/store/backup/storageDamage';
 import { createSnapshotWriter } from '@/store/backup/snapshotWriter';
+import { acknowledgeDamage } from '@/store/backup/storageDamage';
 import { deleteAllData } from '@/store/deleteAllData';
 import { deleteContact } from '@/store/deleteContact';
 
