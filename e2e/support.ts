@@ -37,7 +37,10 @@ export function getControl(
 }
 
 export async function press(page: Page, name: string, role?: Parameters<Page['getByRole']>[0]) {
-  await getControl(page, name, role).click();
+  const control = getControl(page, name, role);
+  // A closing sheet stays in the page during its animation, and can hold a control of the same name.
+  await expect(control).toHaveCount(1);
+  await control.click();
 }
 
 export async function fillField(page: Page, name: string, text: string) {
