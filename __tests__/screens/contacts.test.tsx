@@ -175,3 +175,8 @@ describe('managing contacts', () => {
     ).toEqual([['Slept well.', undefined]]);
   });
 });
+
+test('a form opened with no contact invites adding one', async () => {
+  await renderApp({ data: { settings: { onboarded: true } }, url: '/urges/new' });
+  expect(getControl('Add a contact')).toBeOnTheScreen();
+});

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useIsContactWritable } from '@/hooks/useContacts';
+import { useIsContactWritable, useSelectedContact } from '@/hooks/useContacts';
 import type { ContactRecord } from '@/lib/schemas/contact';
 
+import { NoContactState } from './NoContactState';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 
 interface WritableContactGateProps {
@@ -22,11 +23,12 @@ export function WritableContactGate({
   children,
 }: WritableContactGateProps): ReactNode {
   const isWritable = useIsContactWritable(contact?.id ?? '');
-  if (!contact) return <NotFoundScreen />;
-  if (isWritable) return children(contact);
+  const hasSelectedContact = useSelectedContact() !== undefined;
+  if (!contact && hasSelectedContact) return <NotFoundScreen />;
+  if (contact && isWritable) return children(contact);
   return (
     <Screen header={<Header title={title} />}>
-      <ReadOnlyNotice contact={contact} />
+      {contact ? <ReadOnlyNotice contact={contact} /> : <NoContactState />}
     </Screen>
   );
 }

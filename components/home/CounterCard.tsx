@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ContactSwitcher } from '@/components/contacts/ContactSwitcher';
 import { Scene } from '@/components/scene/Scene';
+import { getSunAltitude } from '@/components/scene/Seascape';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/theme';
 import { useCurrentTimeSelector } from '@/hooks/useCurrentTime';
@@ -18,12 +19,13 @@ import { NextMilestoneRow } from './NextMilestoneRow';
 export function CounterCard({ contact }: { contact: ContactRecord }): ReactElement {
   const totalDays = useCurrentTimeSelector((now) => getDayTotals(contact, now).totalDays);
   const isCompact = useIsCompactLayout();
+  const progress = Math.min(1, totalDays / FIRST_PHASE_DAYS);
+  // A narrow or enlarged counter would cross the sun, so it stays above it.
+  const paddingBottom = isCompact ? getSunAltitude(progress) + SPACING.sm : 86;
   return (
     <Card isFlush>
-      <View
-        style={[styles.sky, isCompact && totalDays >= FIRST_PHASE_DAYS / 2 && styles.compactSky]}
-      >
-        <Scene progress={Math.min(1, totalDays / FIRST_PHASE_DAYS)} />
+      <View style={[styles.sky, { paddingBottom }]}>
+        <Scene progress={progress} />
         <ContactSwitcher contact={contact} />
         <Counter startAt={contact.startAt} />
       </View>
@@ -34,7 +36,5 @@ export function CounterCard({ contact }: { contact: ContactRecord }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  sky: { paddingHorizontal: SPACING.lg, paddingTop: 6, paddingBottom: 86 },
-  // Lifts the text above a risen sun, which a narrow or enlarged counter would otherwise cross.
-  compactSky: { paddingBottom: 160 },
+  sky: { paddingHorizontal: SPACING.lg, paddingTop: 6 },
 });

@@ -10,7 +10,6 @@ import { Header } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { commonStrings } from '@/constants/strings/common';
-import { errorStrings } from '@/constants/strings/errors';
 import { subscriptionStrings as strings } from '@/constants/strings/subscription';
 import { navigateBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -58,7 +57,7 @@ export function PaywallScreen({ nextPath }: { nextPath?: string }): ReactElement
       header={header}
       footer={
         <>
-          {plans && feedback?.isError && <ErrorText message={feedback.message} />}
+          {feedback?.isError && <ErrorText message={feedback.message} />}
           {feedback?.isError === false && (
             <AppText variant="label" color="textMuted" isCentered>
               {feedback.message}
@@ -85,11 +84,7 @@ export function PaywallScreen({ nextPath }: { nextPath?: string }): ReactElement
       <BenefitList />
       {isLoading && <LoadingState />}
       {!plans && !isLoading && (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={errorStrings.byCode.storeUnreachable}
-          message={strings.plansUnavailable}
-        />
+        <EmptyState icon="cloud-offline-outline" {...strings.plansUnavailable} />
       )}
       {plans && (
         <PlanPicker plans={plans} value={planId} isDisabled={isPurchasing} onChange={setPlanId} />

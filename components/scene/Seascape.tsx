@@ -17,6 +17,15 @@ const SUN = { x: 268, radius: 27, lowestY: 166, highestY: 92 };
 
 export const WATER_HEIGHT = 64;
 
+function getSunY(progress: number): number {
+  return SUN.lowestY + (SUN.highestY - SUN.lowestY) * progress;
+}
+
+/** Returns the distance from the bottom of the artwork to the top of the sun. */
+export function getSunAltitude(progress: number): number {
+  return HEIGHT - getSunY(progress) + SUN.radius;
+}
+
 interface SeascapeProps {
   palette: ScenePalette;
   /** From 0 (sun on the horizon) to 1 (sun fully risen). */
@@ -33,7 +42,7 @@ export function Seascape({
   hasNearHill,
 }: SeascapeProps): ReactElement {
   const id = useId();
-  const sunY = SUN.lowestY + (SUN.highestY - SUN.lowestY) * progress;
+  const sunY = getSunY(progress);
   return (
     <Svg
       width="100%"

@@ -26,7 +26,7 @@ export function ScriptScreen({ script }: { script: Script }): ReactElement {
   return (
     <Screen
       header={
-        <Header title={scriptStrings.categories[script.category]}>
+        <Header title={scriptStrings.detailTitle}>
           <SafetyButton />
         </Header>
       }

@@ -21,6 +21,7 @@ import { commonStrings } from '@/constants/strings/common';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -34,9 +35,13 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open while mounted. It stays in the view tree, under the Lock Screen. */
+/**
+ * A bottom sheet that is open while mounted. It stays in the view tree, under the Lock Screen.
+ * Its backdrop covers the header, so it takes over the header's quick exit.
+ */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
+  const { lock } = useStores();
   const insets = useSafeAreaInsets();
   useHardwareBack(onClose);
   useAnnouncement(title);
@@ -49,7 +54,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         exiting={FadeOut.duration(DURATION_MS.sheetOut)}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          onLongPress={lock.startQuickExit}
+          style={styles.fill}
+        />
       </Animated.View>
       <Animated.View
         entering={SlideInDown.duration(DURATION_MS.sheetIn).easing(Easing.bezier(0.22, 1, 0.36, 1))}

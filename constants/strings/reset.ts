@@ -2,7 +2,7 @@ export const resetStrings = {
   title: 'Reset counter',
   introTitle: 'The days you’ve done still count',
   intro: 'The counter starts again. Your milestones and everything you’ve written stay.',
-  longest: 'Longest stretch',
+  longest: 'Longest',
   total: 'All days',
   milestones: 'Milestones',
   needNotCount:

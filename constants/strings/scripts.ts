@@ -2,6 +2,7 @@ import { formatCount } from './common';
 
 export const scriptStrings = {
   title: 'Scripts',
+  detailTitle: 'Script',
   category: 'Category',
   categories: { decline: 'Decline', assert: 'Assert', pause: 'Pause', end: 'End' },
   audiences: {

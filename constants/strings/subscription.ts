@@ -9,7 +9,10 @@ export const subscriptionStrings = {
     lock: 'App lock',
     export: 'Data export',
   },
-  plansUnavailable: 'The plans couldn’t be loaded. Nothing was charged.',
+  plansUnavailable: {
+    title: 'The plans couldn’t be loaded',
+    message: 'Everything free still works.',
+  },
   plansLabel: 'Plans',
   planNames: { weekly: 'Weekly', ninetyDay: '90 days', yearly: 'Yearly' },
   renewalPeriods: { weekly: 'week', ninetyDay: '90 days', yearly: 'year' },
