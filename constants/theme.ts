@@ -4,6 +4,9 @@ export const RADIUS = { tile: 14, button: 18, card: 20, bar: 24, pill: 999 } as 
 
 export const MIN_TOUCH_SIZE = 48;
 
+/** The narrowest supported phone. The header and the tab bar fill it at normal text size. */
+export const MIN_WINDOW_WIDTH = 320;
+
 /** Distance that scrolling content extends beneath the rounded header and tab bar. */
 export const BAR_OVERLAP = RADIUS.bar;
 

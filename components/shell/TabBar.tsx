@@ -7,7 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { commonStrings } from '@/constants/strings/common';
-import { BAR_OVERLAP, RADIUS, SPACING } from '@/constants/theme';
+import { BAR_OVERLAP, MIN_WINDOW_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { useMaxFontScale } from '@/hooks/useMaxFontScale';
 
 const TABS = [
   { name: 'guides', icon: 'ban' },
@@ -18,6 +19,7 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const maxFontScale = useMaxFontScale(MIN_WINDOW_WIDTH);
   const activeName = state.routes[state.index]?.name;
   return (
     <View style={[styles.position, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
@@ -40,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {commonStrings.tabs[name]}
               </AppText>

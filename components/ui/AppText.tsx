@@ -13,11 +13,15 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** Large variants scale less than body text, as in the system's own type ramp. */
+const MAX_SCALED_FONT_SIZE = 40;
+
 export function AppText(props: AppTextProps): ReactElement {
   const { variant = 'body', color = 'text', isCentered, isTabular, style, ...textProps } = props;
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize)}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

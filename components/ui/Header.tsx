@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { commonStrings } from '@/constants/strings/common';
-import { CHROME_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { MIN_WINDOW_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
+import { useMaxFontScale } from '@/hooks/useMaxFontScale';
 import { useStores } from '@/hooks/useStores';
 
 import { AppText } from './AppText';
@@ -27,6 +28,7 @@ export function Header({
   children,
 }: HeaderProps): ReactElement {
   const { lock } = useStores();
+  const maxFontScale = useMaxFontScale(MIN_WINDOW_WIDTH);
   const hasLeftAction = leftAction !== 'none';
   return (
     <Pressable accessible={false} tabIndex={-1} onLongPress={lock.startQuickExit}>
@@ -42,7 +44,7 @@ export function Header({
           role="heading"
           aria-level={1}
           variant={hasLeftAction ? 'heading' : 'title'}
-          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           style={[styles.title, !hasLeftAction && styles.leadingTitle]}
         >
           {title}

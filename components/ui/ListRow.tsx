@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { ColorName, Tone } from '@/constants/colors';
 import { commonStrings } from '@/constants/strings/common';
 import { SPACING } from '@/constants/theme';
+import { useMaxFontScale } from '@/hooks/useMaxFontScale';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -30,6 +31,9 @@ export interface ListRowProps extends Pick<
   onPress?: () => void;
 }
 
+/** Window width, in scaled text, below which single words would break beside the row's icons. */
+const MIN_ROW_WIDTH = 190;
+
 export function ListRow(props: ListRowProps): ReactElement {
   const {
     title,
@@ -45,15 +49,21 @@ export function ListRow(props: ListRowProps): ReactElement {
     onPress,
     ...accessibilityProps
   } = props;
+  const maxFontScale = useMaxFontScale(MIN_ROW_WIDTH);
   const content = (
     <>
       {icon ? <IconBadge name={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <AppText variant="bodyBold" color={titleColor}>
+        <AppText variant="bodyBold" color={titleColor} maxFontSizeMultiplier={maxFontScale}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="detail" color="textMuted" numberOfLines={subtitleLineCount}>
+          <AppText
+            variant="detail"
+            color="textMuted"
+            numberOfLines={subtitleLineCount}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {subtitle}
           </AppText>
         ) : null}
