@@ -13,7 +13,7 @@ export const BAR_OVERLAP = RADIUS.bar;
 /** Cap on the system font scale for text in fixed chrome and inside artwork. */
 export const CHROME_MAX_FONT_SCALE = 1.3;
 
-export const FONT_FAMILY = {
+const FONT_FAMILY = {
   medium: 'Nunito_500Medium',
   bold: 'Nunito_700Bold',
   extraBold: 'Nunito_800ExtraBold',

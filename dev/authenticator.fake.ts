@@ -3,7 +3,7 @@ import type { Authenticator } from '@/services/authenticator';
 /** `successOnce` passes the first prompt and cancels the rest, which shows a later Lock Screen. */
 export const AUTH_MODES = ['success', 'successOnce', 'cancelled', 'unavailable'] as const;
 
-export interface AuthenticatorFake extends Authenticator {
+interface AuthenticatorFake extends Authenticator {
   mode: (typeof AUTH_MODES)[number];
   promptCount: number;
 }

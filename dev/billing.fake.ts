@@ -5,7 +5,7 @@ export const BILLING_MODES = ['success', 'slow', 'cancelled', 'unreachable'] as 
 
 const SLOW_DELAY_MS = 3000;
 
-export interface BillingFake extends Billing {
+interface BillingFake extends Billing {
   mode: (typeof BILLING_MODES)[number];
   isPremium: boolean;
 }

@@ -1,6 +1,6 @@
 import type { Files, OutgoingFile } from '@/services/files';
 
-export interface FilesFake extends Files {
+interface FilesFake extends Files {
   /** Shared files that have not been removed, oldest first. */
   exportedFiles: OutgoingFile[];
   /** What the picker returns. `undefined` cancels it. */

@@ -3,7 +3,7 @@ import type { Reminders } from '@/services/reminders';
 
 export const REMINDER_MODES = ['granted', 'denied', 'error'] as const;
 
-export interface RemindersFake extends Reminders {
+interface RemindersFake extends Reminders {
   /** In mode `error`, `schedule` records a window's first reminder and then rejects. */
   mode: (typeof REMINDER_MODES)[number];
   scheduledReminders: Map<string, WeeklyReminder>;

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-export interface StorageFake extends KeyValueStorage {
+interface StorageFake extends KeyValueStorage {
   values: Map<string, string>;
   /** Makes `setItem` and `multiRemove` reject, as a full disk would. */
   shouldFailWrites: boolean;

@@ -30,7 +30,7 @@ export interface FormControls {
   submit: () => Promise<void>;
 }
 
-export interface Form<Values> extends FormControls {
+interface Form<Values> extends FormControls {
   values: Values;
   getFieldProps: <Name extends keyof Values>(name: Name) => FieldProps<Values[Name]>;
 }

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/constants/colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

@@ -8,7 +8,7 @@ export type ReportProgress = (progress: number) => Promise<void>;
 
 export const ignoreProgress: ReportProgress = () => Promise.resolve();
 
-export type RunInBatches = <T>(
+type RunInBatches = <T>(
   items: T[],
   processBatch: (batch: T[]) => void | Promise<void>,
 ) => Promise<void>;

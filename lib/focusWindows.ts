@@ -12,7 +12,7 @@ export interface TimeOfDay {
 }
 
 /** Part of one day, in minutes from its midnight. `endMinute` is exclusive. */
-export interface DaySpan {
+interface DaySpan {
   weekday: number;
   startMinute: number;
   endMinute: number;

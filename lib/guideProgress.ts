@@ -4,7 +4,7 @@ import { toTimestamp } from './time';
 
 export type GuideStatus = GuideProgress['status'];
 
-export interface GuideSummary {
+interface GuideSummary {
   doneCount: number;
   /** Excludes the guides that are not applicable. */
   totalCount: number;

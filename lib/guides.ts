@@ -49,7 +49,7 @@ export interface Guide extends GuideInstructions {
   android?: GuideInstructions;
 }
 
-export interface GuideSection {
+interface GuideSection {
   group: GuideGroup;
   guides: Guide[];
 }

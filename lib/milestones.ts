@@ -54,7 +54,7 @@ export function backfillMilestones(contact: ContactRecord, now: number): Contact
   return isUnchanged ? contact : { ...contact, milestones };
 }
 
-export interface NextMilestone {
+interface NextMilestone {
   days: number;
   /** From 0 at the previous milestone to 1 at this one. */
   progress: number;

@@ -9,7 +9,7 @@ export interface Period {
   relapse?: Relapse;
 }
 
-export type EarlierPeriod = Required<Period>;
+type EarlierPeriod = Required<Period>;
 
 export function getElapsedTime(startAt: Timestamp, now: number): Duration {
   return splitDuration(now - toInstant(startAt));
@@ -32,7 +32,7 @@ export function getPeriods(contact: ContactRecord, now: number): Period[] {
   return [...getEarlierPeriods(contact, now), getCurrentPeriod(contact, now)];
 }
 
-export interface DayTotals {
+interface DayTotals {
   currentDays: number;
   longestDays: number;
   totalDays: number;

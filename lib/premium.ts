@@ -16,7 +16,7 @@ export const PREMIUM_FEATURES = [
 ] as const;
 
 export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];
-export type Entitlement = Pick<Settings, 'entitlementPremium'>;
+type Entitlement = Pick<Settings, 'entitlementPremium'>;
 
 export function isFeatureAvailable(feature: PremiumFeature, entitlement: Entitlement): boolean {
   return entitlement.entitlementPremium || !PREMIUM_FEATURES.includes(feature);

@@ -7,7 +7,7 @@ export interface PreparationItem {
   detail: string;
 }
 
-export interface PreparationSection {
+interface PreparationSection {
   title: string;
   items: PreparationItem[];
 }

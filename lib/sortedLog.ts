@@ -9,7 +9,7 @@ export interface LogEntry {
   occurredAt: Timestamp;
 }
 
-export interface SortedLog<T extends LogEntry> {
+interface SortedLog<T extends LogEntry> {
   contactId: string;
   /** The whole collection that `entries` was derived from, in storage order. */
   records: T[];

@@ -13,7 +13,7 @@ export interface Identified {
 }
 
 /** Records stored in pages under `<name>:<pageIndex>`. Memory changes only after a write succeeds. */
-export interface PagedCollection<T extends Identified> {
+interface PagedCollection<T extends Identified> {
   load: () => Promise<void>;
   getRecords: () => T[];
   /** Adds `records`, whose ids must be new. */

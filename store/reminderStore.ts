@@ -7,7 +7,7 @@ import type { FocusWindow } from '@/lib/schemas/focusWindow';
 import type { CollectionStore } from './collectionStore';
 import type { StoreContext } from './storeContext';
 
-export type ReminderProblem = 'denied' | 'failed' | 'overLimit';
+type ReminderProblem = 'denied' | 'failed' | 'overLimit';
 
 export interface ReminderState {
   /** Why the last reconciliation left a window without its reminders. */

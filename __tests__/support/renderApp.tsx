@@ -8,7 +8,7 @@ import { createStores } from '@/store/createStores';
 import { NOW } from './builders';
 import { createTestServices } from './testServices';
 
-export { act, fireEvent, screen, within } from 'expo-router/testing-library';
+export { act, fireEvent, screen } from 'expo-router/testing-library';
 
 const appStateListeners = new Set();
 const backListeners = new Set();

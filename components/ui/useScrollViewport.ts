@@ -7,7 +7,7 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import type { ScrollView, ScrollViewProps, View } from 'react-native';
+import { AccessibilityInfo, type ScrollView, type ScrollViewProps, type View } from 'react-native';
 
 import { BAR_OVERLAP, SPACING } from '@/constants/theme';
 
@@ -55,7 +55,10 @@ export function useScrollViewport(
         const bottomOffset = top + viewHeight + SPACING.sm - height;
         const topOffset = edge === 'top' ? top - BAR_OVERLAP - SPACING.sm : Infinity;
         const offset = Math.min(topOffset, Math.max(scrollOffset.current, bottomOffset));
-        if (offset !== scrollOffset.current) scrollRef.current?.scrollTo({ y: offset });
+        if (offset === scrollOffset.current) return;
+        void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+          scrollRef.current?.scrollTo({ y: offset, animated: !isReduced }),
+        );
       });
     },
     [contentRef, scrollRef, height],
