@@ -89,11 +89,9 @@ export function createCollectionStore<T extends Identified>(
       }),
     merge: (records) =>
       applyChange((writer) => {
-        const storedIds = new Set(collection.getRecords().map(({ id }) => id));
-        return collection.append(
-          writer,
-          records.filter(({ id }) => !storedIds.has(id)),
-        );
+        const newRecords = new Map(records.map((record) => [record.id, record]));
+        for (const { id } of collection.getRecords()) newRecords.delete(id);
+        return collection.append(writer, [...newRecords.values()]);
       }),
     updateWhere: (predicate, update) =>
       applyChange(async (writer) => {

@@ -44,6 +44,8 @@ export function LogList<T extends LogEntry>(props: LogListProps<T>): ReactElemen
   return (
     <ScreenList
       data={entries}
+      // Rows hold no state, so keying by index lets a search update them instead of remounting them.
+      keyExtractor={(_entry, index) => String(index)}
       renderItem={renderEntry}
       initialNumToRender={initialRowCount}
       ListEmptyComponent={emptyState}
